@@ -1,0 +1,16 @@
+export const generalErrors = {
+  bad_request: [400, 'The request is not valid'],
+  unauthorized: [401, 'Sign in to continue'],
+  forbidden: [403, 'Your role does not allow this'],
+  company_forbidden: [403, 'A company in the filter is outside your access'],
+  network_required: [400, 'Name the network in the X-Network-Id header'],
+  network_forbidden: [403, 'You are not a member of this network'],
+  https_required: [403, 'Use HTTPS'],
+  not_found: [404, 'Not found'],
+  company_inactive: [409, 'This company is deactivated and takes no new data'],
+  too_large: [413, 'The request is too large'],
+  too_many_requests: [429, 'Too many requests. Try again in a minute'],
+  internal: [500, 'Something went wrong on the server'],
+  database_unavailable: [503, 'The database is not answering. Try again'],
+  disk_full: [507, "The server's disk is full. Nothing was saved"],
+} as const;

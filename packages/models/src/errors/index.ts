@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { generalErrors } from './general';
+import { importErrors } from './imports';
+
+/** Every refusal of the API: its code, then its HTTP status and English message. The app translates by code. */
+export const errorCatalog = {
+  ...generalErrors,
+  ...importErrors,
+} satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ErrorCode = keyof typeof errorCatalog;
+
+/** Some codes add fields, such as the headers found in a file. */
+export const errorBodySchema = z.looseObject({ code: z.string(), message: z.string() });
+export type ErrorBody = z.infer<typeof errorBodySchema>;
