@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './cnpj';
+export * from './dashboard';
 export * from './endpoint';
 export * from './errors';
 export * from './fields';
@@ -7,4 +8,7 @@ export * from './filter';
 export * from './imports';
 export * from './money';
 export * from './permissions';
+export * from './products';
+export * from './sales';
+export * from './sales-reports';
 export * from './text';
