@@ -9,6 +9,7 @@ import {
   nextCursorSchema,
   pageQueryFields,
 } from './fields';
+import { previewedInvoiceSchema } from './invoices';
 import { moneySchema } from './money';
 
 export const MAX_UPLOAD_BYTES = 100 * 1024 * 1024;
@@ -66,6 +67,8 @@ export const importFindingsSchema = z.object({
   warnings: z.array(importProblemSchema),
   /** The duplicates that `keepDuplicates` would add: rows with no id, and rows held back for another source. */
   keepable: z.object({ rows: z.number(), heldBack: z.number(), total: moneySchema }).optional(),
+  /** Every readable invoice of an invoice upload, in the order of the files. */
+  invoices: z.array(previewedInvoiceSchema).optional(),
 });
 export type ImportFindings = z.infer<typeof importFindingsSchema>;
 
