@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { generalErrors } from './general';
 import { importErrors } from './imports';
+import { ledgerErrors } from './ledger';
 
 /** Every refusal of the API: its code, then its HTTP status and English message. The app translates by code. */
 export const errorCatalog = {
   ...generalErrors,
   ...importErrors,
+  ...ledgerErrors,
 } satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof errorCatalog;
