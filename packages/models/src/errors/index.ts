@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { accountErrors } from './accounts';
 import { generalErrors } from './general';
 import { importErrors } from './imports';
 import { ledgerErrors } from './ledger';
 
 /** Every refusal of the API: its code, then its HTTP status and English message. The app translates by code. */
 export const errorCatalog = {
+  ...accountErrors,
   ...generalErrors,
   ...importErrors,
   ...ledgerErrors,
