@@ -10,6 +10,7 @@ import {
   pageQueryFields,
 } from './fields';
 import { previewedInvoiceSchema } from './invoices';
+import { tableChoicesFieldSchema, tableReadingSchema } from './files';
 import { moneySchema } from './money';
 
 export const MAX_UPLOAD_BYTES = 100 * 1024 * 1024;
@@ -35,6 +36,7 @@ export type ImportProblem = z.infer<typeof importProblemSchema>;
 export const uploadFieldsSchema = z.object({
   kind: importKindSchema,
   companyId: idSchema.optional(),
+  choices: tableChoicesFieldSchema.optional(),
 });
 export type UploadFields = z.infer<typeof uploadFieldsSchema>;
 
@@ -65,6 +67,8 @@ export type ImportBatch = z.infer<typeof importBatchSchema>;
 export const importFindingsSchema = z.object({
   errors: z.array(importProblemSchema),
   warnings: z.array(importProblemSchema),
+  /** How each table of a sales or ledger upload was understood. */
+  tables: z.array(tableReadingSchema).optional(),
   /** The duplicates that `keepDuplicates` would add: rows with no id, and rows held back for another source. */
   keepable: z.object({ rows: z.number(), heldBack: z.number(), total: moneySchema }).optional(),
   /** Every readable invoice of an invoice upload, in the order of the files. */

@@ -9,6 +9,7 @@ export * from './endpoint';
 export * from './errors';
 export * from './feed-keys';
 export * from './fields';
+export * from './files';
 export * from './filter';
 export * from './imports';
 export * from './invoices';

@@ -1,12 +1,16 @@
 import { z } from 'zod';
 import { accountErrors } from './accounts';
+import { fileErrors } from './files';
 import { generalErrors } from './general';
 import { importErrors } from './imports';
 import { ledgerErrors } from './ledger';
 
+export { fileProblems, type FileProblemCode } from './files';
+
 /** Every refusal of the API: its code, then its HTTP status and English message. The app translates by code. */
 export const errorCatalog = {
   ...accountErrors,
+  ...fileErrors,
   ...generalErrors,
   ...importErrors,
   ...ledgerErrors,
