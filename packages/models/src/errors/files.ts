@@ -45,6 +45,7 @@ export const fileProblems = {
   row_sale_failed: 'Another row of this sale has an error, on line {{line}}',
   row_totals_ambiguous: "The total may be each line's or the whole sale's. Choose which",
   row_totals_differ: 'The rows of this sale do not repeat the same total',
+  row_sale_conflict: 'The sale {{value}} is already stored with another total, {{stored}}',
   row_account_missing: 'The account is missing',
   row_direction_missing: 'Nothing says whether this is a credit or a debit',
   row_direction_unknown: '"{{value}}" is neither a credit nor a debit',

@@ -4,6 +4,7 @@ import { fileErrors } from './files';
 import { generalErrors } from './general';
 import { importErrors } from './imports';
 import { ledgerErrors } from './ledger';
+import { salesErrors } from './sales';
 
 export { fileProblems, type FileProblemCode } from './files';
 
@@ -14,6 +15,7 @@ export const errorCatalog = {
   ...generalErrors,
   ...importErrors,
   ...ledgerErrors,
+  ...salesErrors,
 } satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof errorCatalog;
