@@ -67,6 +67,8 @@ const itemSchema = z.object({
   taxableUnit: text,
   taxableQuantity: decimal,
   taxableUnitPrice: decimal,
+  /** `indTot`: whether the item's value is part of the invoice's. */
+  countsInTotal: z.boolean(),
   origin: text, // orig
   /** An item has an ICMS `cst` or, in the Simples Nacional, a `csosn`. It may have neither. */
   cst: text,

@@ -3,6 +3,7 @@ import { accountErrors } from './accounts';
 import { fileErrors } from './files';
 import { generalErrors } from './general';
 import { importErrors } from './imports';
+import { invoiceErrors } from './invoices';
 import { ledgerErrors } from './ledger';
 import { salesErrors } from './sales';
 
@@ -14,6 +15,7 @@ export const errorCatalog = {
   ...fileErrors,
   ...generalErrors,
   ...importErrors,
+  ...invoiceErrors,
   ...ledgerErrors,
   ...salesErrors,
 } satisfies Record<string, readonly [status: number, message: string]>;
