@@ -7,3 +7,11 @@ export function foldText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** A terminal's code or a sale's number as it is compared: blind to case and leading zeros. */
+export function codeKeyOf(code: string): string {
+  return code
+    .trim()
+    .toLowerCase()
+    .replace(/^0+(?=.)/, '');
+}

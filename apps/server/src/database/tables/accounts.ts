@@ -1,0 +1,67 @@
+import type { EstablishmentType, Locale, Role } from '@ffm/models';
+import type { Timestamp } from '../../local-time';
+import type { Flag } from '../columns';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    email: string;
+    display_name: string;
+    password_hash: string;
+    locale: Locale;
+    created_at: Timestamp;
+  };
+  /** One sign-in on one device. Deleting it ends all of its tokens. */
+  sessions: { id: string; user_id: string; created_at: Timestamp };
+  session_tokens: { hash: string; session_id: string; kind: 'access' | 'refresh' | 'inbox'; expires_at: Timestamp };
+  networks: {
+    id: string;
+    name: string;
+    holding_cnpj: string | null;
+    time_zone: string;
+    created_by: string | null;
+    created_at: Timestamp;
+  };
+  companies: {
+    id: string;
+    network_id: string;
+    legal_name: string;
+    trade_name: string | null;
+    cnpj: string;
+    segment: string;
+    establishment_type: EstablishmentType;
+    active: Flag;
+  };
+  terminals: {
+    id: string;
+    network_id: string;
+    company_id: string;
+    code: string;
+    /** The code as it is compared: see `codeKeyOf`. */
+    code_key: string;
+    label: string;
+    active: Flag;
+  };
+  memberships: {
+    id: string;
+    network_id: string;
+    /** Null until the invite is accepted. */
+    user_id: string | null;
+    invited_email: string;
+    role: Role;
+    /** A choice of its own, so that an emptied list of companies never comes to mean all of them. */
+    all_companies: Flag;
+    status: 'pending' | 'active' | 'revoked';
+    created_at: Timestamp;
+  };
+  membership_companies: { network_id: string; membership_id: string; company_id: string };
+  feed_keys: {
+    id: string;
+    network_id: string;
+    company_id: string;
+    hash: string;
+    label: string;
+    created_at: Timestamp;
+    last_used_at: Timestamp | null;
+  };
+}

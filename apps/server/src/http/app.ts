@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Settings } from '../settings';
+import { ApiError } from './api-error';
+import { answerError } from './errors';
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+/** Logs name the route, never the address, headers or body, any of which may hold a secret. */
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', async ({ log, method, routeOptions, ip }, { statusCode, elapsedTime }) => {
+    const entry = { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), ip };
+    log[statusCode < 400 ? 'debug' : 'info'](entry, 'request');
+  });
+}
+
+async function protect(app: FastifyInstance, { publicUrl, tlsProxy }: Settings): Promise<void> {
+  await app.register(helmet, {
+    hsts: publicUrl.startsWith('https:') && { maxAge: 31_536_000 },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // React Native's styles are written into the page as it runs.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  if (!tlsProxy) return;
+  app.addHook('onRequest', async ({ protocol, url }) => {
+    if (protocol !== 'https' && url !== '/api/health') throw new ApiError('https_required');
+  });
+}
+
+/** The Fastify app with all that every route shares, and no route yet. */
+export async function createApp(settings: Settings, version: string): Promise<FastifyInstance> {
+  const app = Fastify({
+    https: settings.tls ? { cert: readFileSync(settings.tls.certFile), key: readFileSync(settings.tls.keyFile) } : null,
+    trustProxy: settings.tlsProxy ?? false,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 600_000,
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: answerError,
+    logger: {
+      level: settings.logLevel,
+      // A driver's error may quote the rows in its other fields.
+      serializers: { err: ({ name, message, stack = '' }) => ({ type: name, message, stack }) },
+    },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  logRequests(app);
+  await protect(app, settings);
+  await app.register(cookie);
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Franchise Financial Management', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(swaggerUi, { routePrefix: '/api/docs', uiConfig: { validatorUrl: null } });
+  return app;
+}

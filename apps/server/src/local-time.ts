@@ -1,0 +1,47 @@
+import type { Instant, LocalDate } from '@ffm/models';
+import { LRUCache } from 'lru-cache';
+
+/** Milliseconds since 1970, in UTC: how every moment is stored. */
+export type Timestamp = number;
+
+export interface LocalTime {
+  date: LocalDate;
+  secondOfDay: number;
+}
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+// Offsets change only on the quarter hour, and asking Intl for one is slow.
+const OFFSET_STEP_MS = 15 * MINUTE_MS;
+
+const formats = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 100,
+  memoMethod: (timeZone) => new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }),
+});
+const offsets = new LRUCache<string, number>({ max: 20_000 });
+
+export function utcOffsetMinutes(timeZone: string, at: Timestamp): number {
+  const key = `${timeZone} ${Math.floor(at / OFFSET_STEP_MS)}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    const [, sign, hours = 0, minutes = 0] = /GMT([-+])(\d\d):(\d\d)/.exec(formats.memo(timeZone).format(at)) ?? [];
+    offset = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+    offsets.set(key, offset);
+  }
+  return offset;
+}
+
+export function localTimeOf(at: Timestamp, timeZone: string): LocalTime {
+  const shifted = at + utcOffsetMinutes(timeZone, at) * MINUTE_MS;
+  return { date: new Date(shifted).toISOString().slice(0, 10), secondOfDay: Math.floor((shifted % DAY_MS) / 1000) };
+}
+
+export function timestampOf({ date, secondOfDay }: LocalTime, timeZone: string): Timestamp {
+  const wallClock = Date.parse(date) + secondOfDay * 1000;
+  const guess = wallClock - utcOffsetMinutes(timeZone, wallClock) * MINUTE_MS;
+  return wallClock - utcOffsetMinutes(timeZone, guess) * MINUTE_MS;
+}
+
+export function toInstant(at: Timestamp): Instant {
+  return new Date(at).toISOString();
+}

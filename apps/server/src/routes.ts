@@ -1,0 +1,9 @@
+import { healthRoutes } from './http/health';
+import type { Route } from './http/route';
+import { importRoutes } from './imports/routes';
+
+// prettier-ignore
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...importRoutes,
+];
