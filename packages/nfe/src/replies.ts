@@ -1,24 +1,12 @@
-import type { InvoiceStatus, NfeDocument, NfeEvent } from '@ffm/models';
+import type { NfeDocument, NfeEvent } from '@ffm/models';
 import { checkAccessKey, child, text, type Group } from './fields';
+import { statusOfProtocol } from './protocol-codes';
 import { Refused } from './refusal';
 import type { XmlNode } from './xml';
 
-const PROTOCOL_CODES: Partial<Record<InvoiceStatus, string[]>> = {
-  authorized: ['100', '120', '150'],
-  denied: ['110', '301', '302', '303'],
-  // Some programs write the cancellation's reply over the invoice's protocol.
-  cancelled: ['101', '135', '151', '155'],
-};
-const STATUS_OF_CODE = new Map(
-  Object.entries(PROTOCOL_CODES).flatMap(([status, codes]) => codes.map((code) => [code, status as InvoiceStatus])),
-);
 const CANCELLATION_CODES = ['101', '151', '155'];
 const REGISTERED_CODES = [...CANCELLATION_CODES, '135', '136'];
 const CANCELLATION = '110111';
-
-export function statusOfProtocol(code: string): InvoiceStatus | undefined {
-  return STATUS_OF_CODE.get(code);
-}
 
 function kindOfEvent(type: string): NfeEvent['kind'] {
   if (type === CANCELLATION || type === '110112') return 'cancellation';
