@@ -24,6 +24,7 @@ export interface XmlNode {
 export function decodeXml(bytes: Uint8Array): string {
   if (bytes.length > MAX_XML_BYTES) throw new Refused('nfe_too_large');
   const source = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').trim();
+  if (source === '') throw new Refused('nfe_empty');
   if (source.startsWith('%PDF')) throw new Refused('nfe_is_pdf');
   if (!source.startsWith('<')) throw new Refused('nfe_not_xml');
   return source;
@@ -69,7 +70,8 @@ export function parseXml(source: string): XmlNode {
   parser.on('error', () => {
     const { line, column } = parser;
     // A bare ampersand also runs to the end of the file, but that file still ends with its root's closing tag.
-    const isCutOff = hasReadAll && !source.endsWith(`${document.children[0]?.name}>`);
+    const lastTag = source.slice(source.lastIndexOf('<'));
+    const isCutOff = hasReadAll && /^<\/(?:[\w-]+:)?(\w+)>$/.exec(lastTag)?.[1] !== (document.children[0]?.name ?? '');
     if (isCutOff) throw new Refused('nfe_cut_off', {}, line);
     throw new Refused('nfe_malformed', { line: String(line), column: String(column) }, line);
   });

@@ -12,6 +12,7 @@ export const invoiceErrors = {
   invoice_key_taken: [422, 'Another invoice already has this access key'],
   nfe_too_large: [413, 'An XML file takes up to 5 MB'],
   nfe_too_deep: [422, 'The XML is nested more than 32 levels deep'],
+  nfe_empty: [422, 'The file is empty'],
   nfe_not_xml: [422, 'This is not an XML file'],
   nfe_is_pdf: [422, 'This is a PDF. Ask the supplier for the XML of the invoice'],
   nfe_cut_off: [422, 'The XML is cut off. Download it again'],
