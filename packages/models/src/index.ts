@@ -11,6 +11,7 @@ export * from './feed-keys';
 export * from './fields';
 export * from './files';
 export * from './filter';
+export * from './groups';
 export * from './health';
 export * from './imports';
 export * from './invoices';

@@ -1,10 +1,12 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts';
+import type { AlertTables } from './tables/alerts';
 import type { ImportTables } from './tables/imports';
 
 // prettier-ignore
 export type Tables =
   & AccountTables
+  & AlertTables
   & ImportTables;
 
 export type Db = Kysely<Tables>;
