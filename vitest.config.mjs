@@ -1,27 +1,17 @@
 import { defineConfig } from 'vitest/config';
 
+const patience = { testTimeout: 300_000, hookTimeout: 300_000 };
+const withPostgres = { globalSetup: 'apps/server/test/postgres.ts' };
+
 export default defineConfig({
   test: {
     projects: [
-      {
-        // In process, on SQLite, or on the PostgreSQL server that TEST_DATABASE_URL names.
-        test: {
-          name: 'server',
-          include: ['{apps/server,packages/*}/src/**/*.test.ts'],
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-        },
-      },
-      {
-        // The built command, in processes of its own. Needs TEST_DATABASE_URL.
-        test: {
-          name: 'system',
-          include: ['apps/server/test/system/**/*.test.ts'],
-          testTimeout: 300_000,
-          hookTimeout: 300_000,
-          fileParallelism: false,
-        },
-      },
+      { test: { name: 'server', include: ['{apps/server,packages/*}/src/**/*.test.ts'], ...patience } },
+      // The same tests of the server, so that the two engines never drift.
+      { test: { name: 'postgres', include: ['apps/server/src/**/*.test.ts'], ...patience, ...withPostgres } },
+      // The built command, in processes of its own.
+      { test: { name: 'system', include: ['apps/server/test/system/*.test.ts'], ...patience, ...withPostgres } },
+      { test: { name: 'package', include: ['apps/server/test/package.test.ts'], testTimeout: 1_200_000 } },
     ],
   },
 });

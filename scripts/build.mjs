@@ -1,6 +1,7 @@
 // Builds the server and the web app into dist/.
-import { rmSync } from 'node:fs';
+import { readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { npm, root, whenStale } from './steps.mjs';
 
 async function bundleServer() {
@@ -34,6 +35,11 @@ function exportWebApp() {
     cwd: 'apps/mobile',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  // The server sends the .gz beside a file to browsers that take it.
+  const web = join(root, 'dist/web');
+  for (const name of readdirSync(web, { recursive: true }).filter((path) => /\.(js|css|ttf)$/.test(path))) {
+    writeFileSync(join(web, `${name}.gz`), gzipSync(readFileSync(join(web, name))));
+  }
 }
 
 const parts = {

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { claimDatabase } from './database/claim';
 import { migrateDatabase } from './database/migrate';
 import { openEngine } from './database/open';
 import type { EventBus } from './events';
@@ -28,6 +29,7 @@ export interface RunningServer {
 }
 
 export async function startServer(settings: Settings, build: Build = { version: 'source' }): Promise<RunningServer> {
+  const releaseDatabase = claimDatabase(settings);
   await migrateDatabase(settings);
   const events: EventBus = new EventEmitter();
   const runner = createTaskRunner(settings, events, build.workerFile);
@@ -54,6 +56,7 @@ export async function startServer(settings: Settings, build: Build = { version: 
       await stopJobs();
       await runner.close();
       await engine.close();
+      releaseDatabase();
     },
   };
 }

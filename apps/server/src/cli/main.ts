@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { OperatorError, readSettings, type Settings } from '../settings';
+import { backup, move, restore, verify } from './maintenance';
 import { packagedBuild, serve } from './serve';
 
 const settings = (): Settings => readSettings(process.env);
@@ -13,6 +14,26 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .action(() => serve(settings()));
+
+program
+  .command('backup <file>')
+  .description('write the whole database to one new file, also while the server runs')
+  .action((file: string) => backup(settings(), file));
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty DATA_DIR or DATABASE_URL')
+  .action((file: string) => restore(settings(), file));
+
+program
+  .command('verify')
+  .description('check the database, and recompute every rollup from its raw rows')
+  .action(() => verify(settings()));
+
+program
+  .command('move-to-postgres')
+  .description('copy the SQLite database in DATA_DIR to the empty one at DATABASE_URL, and verify it')
+  .action(() => move(settings()));
 
 try {
   await program.parseAsync();

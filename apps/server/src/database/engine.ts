@@ -3,6 +3,8 @@ import type { ServerEvent } from '../events';
 import type { EngineName } from './columns';
 import type { Db, Tables } from './schema';
 
+export type Row = Record<string, unknown>;
+
 export interface OnConflict<Column extends string> {
   /** The unique key. With neither `add` nor `replace`, a conflicting row is left as it is. */
   key: Column[];
@@ -40,6 +42,8 @@ export interface Engine {
   db: Db;
   /** Runs several reads against one state of the database. */
   snapshot<Result>(read: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Reads a whole table in batches, inside a snapshot or a write. */
+  scan(db: Db, table: keyof Tables, batchSize: number): AsyncIterable<Row[]>;
   /** Runs `work` in a transaction. Writes with the same `lockKey` never overlap. */
   write<Result>(lockKey: string, work: (transaction: WriteTransaction) => Promise<Result>): Promise<Committed<Result>>;
   /** Hears the events that the engine carries between processes, until it is closed. */

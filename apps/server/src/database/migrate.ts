@@ -1,22 +1,20 @@
 import { mkdirSync } from 'node:fs';
-import { Migrator, type Kysely, type Migration } from 'kysely';
-import { schemaKit } from './columns';
+import { join } from 'node:path';
+import { writeBackup } from './backup';
 import { schemaChanges } from './migrations';
-import { openEngine, type DatabaseLocation } from './open';
+import { openEngine, withEngine, type DatabaseLocation } from './open';
+import { appliedChanges, applyChanges } from './versions';
 
-/** Creates the database, or brings it up to this release. */
-export async function migrateDatabase(location: DatabaseLocation): Promise<void> {
+/** Creates the database, or backs it up and brings it up to this release. */
+export async function migrateDatabase(location: DatabaseLocation, changes = schemaChanges): Promise<void> {
   mkdirSync(location.dataDir, { recursive: true, mode: 0o700 });
-  const engine = openEngine(location, { readOnly: false });
-  const migrations: Record<string, Migration> = {};
-  for (const [name, change] of Object.entries(schemaChanges)) {
-    migrations[name] = { up: (db: Kysely<unknown>) => change(schemaKit(db, engine.name)) };
-  }
-  try {
-    const migrator = new Migrator({ db: engine.db, provider: { getMigrations: () => Promise.resolve(migrations) } });
-    const { error } = await migrator.migrateToLatest();
-    if (error) throw error;
-  } finally {
-    await engine.close();
-  }
+  await withEngine(openEngine(location, { readOnly: false }), async (engine) => {
+    const applied = await appliedChanges(engine, changes);
+    const next = Object.keys(changes).find((name) => !applied.includes(name));
+    if (!next) return;
+    if (applied.length > 0) {
+      await writeBackup(engine, join(location.dataDir, 'backups', `before-${next}-${Date.now()}.sqlite`), changes);
+    }
+    await applyChanges(engine, changes);
+  });
 }

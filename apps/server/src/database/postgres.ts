@@ -1,7 +1,7 @@
 import { CompiledQuery, Kysely, PostgresDialect, sql, type QueryCompiler } from 'kysely';
 import pg from 'pg';
 import type { ServerEvent } from '../events';
-import { conflictClause, quoteName, type Engine, type InsertMany } from './engine';
+import { conflictClause, quoteName, type Engine, type InsertMany, type Row } from './engine';
 import { EventListener, notifyEvents } from './postgres-events';
 import type { Db, Tables } from './schema';
 import { PostgresListCompiler } from './value-lists';
@@ -22,7 +22,7 @@ class ListDialect extends PostgresDialect {
 }
 
 function bulkInserter(tx: Db): InsertMany {
-  return async (table, rows: Record<string, unknown>[], onConflict) => {
+  return async (table, rows: Row[], onConflict) => {
     const columns = Object.keys(rows[0] ?? {});
     const head = `insert into ${quoteName(table)} (${columns.map(quoteName).join()}) values `;
     const size = Math.floor(MAX_PARAMETERS / columns.length);
@@ -73,6 +73,15 @@ export function openPostgres(connectionString: string, { readOnly }: { readOnly:
     name: 'postgres',
     db,
     snapshot: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
+    async *scan(tx, table, batchSize) {
+      await sql`declare whole_table no scroll cursor for select * from ${sql.table(table)}`.execute(tx);
+      for (let isDone = false; !isDone;) {
+        const { rows } = await sql<Row>`fetch ${sql.lit(batchSize)} from whole_table`.execute(tx);
+        isDone = rows.length < batchSize;
+        yield rows;
+      }
+      await sql`close whole_table`.execute(tx);
+    },
     async write(lockKey, work) {
       for (let attempt = 1; ; attempt++) {
         try {

@@ -1,19 +1,14 @@
-import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { ServerEvent } from '../events';
-import { conflictClause, quoteName, type Engine, type InsertMany } from './engine';
+import { conflictClause, quoteName, type Engine, type InsertMany, type Row } from './engine';
 import type { Db, Tables } from './schema';
 import { SqliteListCompiler } from './value-lists';
 
 const ROWS_PER_INSERT = 50;
 
 type Prepare = (source: string) => Sqlite.Statement;
-
-export function sqliteFileIn(dataDir: string): string {
-  return join(dataDir, 'ffm.sqlite');
-}
 
 /** SQLite does roll back schema changes, so a crash never leaves half a migration. */
 class TransactionalSqliteAdapter extends SqliteAdapter {
@@ -33,7 +28,7 @@ function dialectFor(connection: Sqlite.Database, prepare: Prepare): Dialect {
 }
 
 function bulkInserter(prepare: Prepare): InsertMany {
-  return async (table, rows: Record<string, unknown>[], onConflict) => {
+  return async (table, rows: Row[], onConflict) => {
     const columns = Object.keys(rows[0] ?? {});
     const tuple = `(${columns.map(() => '?').join()})`;
     const head = `insert into ${quoteName(table)} (${columns.map(quoteName).join()}) values `;
@@ -86,6 +81,15 @@ export function openSqlite(file: string, { readOnly }: { readOnly: boolean }): E
     name: 'sqlite',
     db,
     snapshot: (read) => inTransaction('begin', read),
+    async *scan(_db, table, batchSize) {
+      let batch: Row[] = [];
+      for (const row of connection.prepare<[], Row>(`select * from ${quoteName(table)}`).iterate()) {
+        if (batch.push(row) < batchSize) continue;
+        yield batch;
+        batch = [];
+      }
+      yield batch;
+    },
     async write(_lockKey, work) {
       const undelivered: ServerEvent[] = [];
       const publish = (event: ServerEvent): void => void undelivered.push(event);

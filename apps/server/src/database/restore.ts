@@ -1,0 +1,82 @@
+import { chmodSync, copyFileSync, existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { OperatorError } from '../settings';
+import { removeSqliteFile, writeWhole } from './backup';
+import { claimDatabase } from './claim';
+import { copyTables, planTables } from './copy';
+import type { Engine } from './engine';
+import { findDamage } from './integrity';
+import { migrateDatabase } from './migrate';
+import { schemaChanges } from './migrations';
+import { openEngine, sqliteFileIn, withEngine, type DatabaseLocation } from './open';
+import { openSqlite } from './sqlite';
+import { appliedChanges, applyChanges } from './versions';
+
+async function requireEmpty(location: DatabaseLocation): Promise<void> {
+  await migrateDatabase(location);
+  const user = await withEngine(openEngine(location, { readOnly: true }), ({ db }) =>
+    db.selectFrom('users').select('id').limit(1).executeTakeFirst(),
+  );
+  if (user) throw new OperatorError('The destination already holds data. Use an empty DATA_DIR or an empty database.');
+}
+
+async function copyToPostgres(file: string, destination: DatabaseLocation): Promise<number> {
+  return withEngine(openSqlite(file, { readOnly: true }), (source) =>
+    withEngine(openEngine(destination, { readOnly: false }), async (target) => {
+      const rows = await copyTables(source, target, await planTables(source.db));
+      await sql`analyze`.execute(target.db);
+      return rows;
+    }),
+  );
+}
+
+async function checkAndUpgrade(backup: Engine): Promise<void> {
+  if ((await appliedChanges(backup, schemaChanges)).length === 0) throw new Error('it holds none of our tables');
+  const [damage] = await findDamage(backup);
+  if (damage) throw new Error(damage);
+  await applyChanges(backup, schemaChanges);
+}
+
+/** Works on a copy, so that the backup itself is never changed. */
+async function stageBackup(backupFile: string, staged: string): Promise<void> {
+  await writeWhole(staged, async (draft) => {
+    copyFileSync(backupFile, draft);
+    chmodSync(draft, 0o600);
+    try {
+      await withEngine(openSqlite(draft, { readOnly: false }), checkAndUpgrade);
+    } catch (error) {
+      if (error instanceof OperatorError) throw error;
+      throw new OperatorError(`${backupFile} is not a sound backup: ${(error as Error).message}`);
+    }
+  });
+}
+
+/** Restores into an empty installation only, so that a slip never costs the present data. */
+export async function restoreBackup(backupFile: string, destination: DatabaseLocation): Promise<void> {
+  const release = claimDatabase(destination);
+  const staged = destination.databaseUrl
+    ? join(destination.dataDir, 'restoring.sqlite')
+    : sqliteFileIn(destination.dataDir);
+  try {
+    await requireEmpty(destination);
+    await stageBackup(backupFile, staged);
+    if (destination.databaseUrl) await copyToPostgres(staged, destination).finally(() => removeSqliteFile(staged));
+  } finally {
+    release();
+  }
+}
+
+/** Copies the SQLite database of `dataDir` to the empty one at `databaseUrl`, and answers the count of rows. */
+export async function moveToPostgres({ dataDir, databaseUrl }: DatabaseLocation): Promise<number> {
+  if (!databaseUrl) throw new OperatorError('Set DATABASE_URL to the empty PostgreSQL database to move to.');
+  if (!existsSync(sqliteFileIn(dataDir))) throw new OperatorError(`There is no SQLite database in ${dataDir}.`);
+  const release = claimDatabase({ dataDir });
+  try {
+    await migrateDatabase({ dataDir });
+    await requireEmpty({ dataDir, databaseUrl });
+    return await copyToPostgres(sqliteFileIn(dataDir), { dataDir, databaseUrl });
+  } finally {
+    release();
+  }
+}
