@@ -1,4 +1,5 @@
 import { alertRoutes } from './alerts/routes';
+import { fileRoutes } from './files/templates';
 import { healthRoutes } from './http/health';
 import type { Route } from './http/route';
 import { importRoutes } from './imports/routes';
@@ -6,6 +7,7 @@ import { importRoutes } from './imports/routes';
 // prettier-ignore
 export const routes: Route[] = [
   ...alertRoutes,
+  ...fileRoutes,
   ...healthRoutes,
   ...importRoutes,
 ];

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { localeSchema } from './fields';
 import { moneySchema } from './money';
 
 export const MAX_TABLE_ROWS = 20_000;
@@ -107,3 +109,14 @@ export const tableReadingSchema = tableLayoutSchema.extend({
   statedTotal: moneySchema.nullable(),
 });
 export type TableReading = z.infer<typeof tableReadingSchema>;
+
+export const fileEndpoints = {
+  template: endpoint({
+    method: 'GET',
+    path: '/import-templates/:kind',
+    summary: 'Download a CSV template, with the separator and the formats of a locale',
+    access: 'import',
+    params: z.object({ kind: tableKindSchema }),
+    query: z.object({ locale: localeSchema.default('en') }),
+  }),
+};

@@ -14,6 +14,10 @@ export interface UploadReading<File> {
   tables: TableReading[];
 }
 
+export function emptyReading<File>(): UploadReading<File> {
+  return { files: [], errors: [], warnings: [], rowsFailed: 0, rowsIgnored: 0, tables: [] };
+}
+
 export interface SaleInFile extends IncomingSale {
   /**
    * The lines of its rows; `[1]` for an NFC-e. A live sale's rows are in no count yet.

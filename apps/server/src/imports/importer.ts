@@ -1,4 +1,4 @@
-import type { ImportFindings, ImportTally, UndoEffect, UploadFields } from '@ffm/models';
+import type { ImportFindings, ImportTally, TableChoice, UndoEffect, UploadFields } from '@ffm/models';
 import type { Db } from '../database/schema';
 import type { Scope } from '../http/scope';
 import type { Writing } from '../workers/tasks';
@@ -19,6 +19,12 @@ export interface Inspection<Payload> {
   companyIds: string[];
   /** What the commit will save. It is stored in between, so it holds plain data only. */
   payload: Payload;
+}
+
+/** What is stored between a preview and its commit. The choices are remembered only once they lead to a commit. */
+export interface PendingImport {
+  payload: unknown;
+  choices: TableChoice[];
 }
 
 export interface Committing<Payload> {

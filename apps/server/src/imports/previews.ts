@@ -5,7 +5,7 @@ import { seesAll, type Scope } from '../http/scope';
 import { newId } from '../ids';
 import { defineRead, defineWrite, type RunTask } from '../workers/tasks';
 import { findBatch, tallyColumns } from './batches';
-import type { Inspection, Upload } from './importer';
+import type { Inspection, PendingImport, Upload } from './importer';
 import { importerFor } from './importers';
 
 const PREVIEW_LIFETIME_MS = 2 * 60 * 60 * 1000;
@@ -19,7 +19,11 @@ const inspectUpload = defineRead(
       findings.errors.slice(0, MAX_LISTED_PROBLEMS),
       findings.warnings.slice(0, MAX_LISTED_PROBLEMS),
     ];
-    return { ...rest, findings: { ...findings, errors, warnings }, payload: serialize(payload) };
+    const choices = (upload.choices ?? []).filter(({ signature }) =>
+      findings.tables?.some((table) => table.signature === signature),
+    );
+    const pending: PendingImport = { payload, choices };
+    return { ...rest, findings: { ...findings, errors, warnings }, payload: serialize(pending) };
   },
 );
 

@@ -15,7 +15,6 @@ export const fileProblems = {
   file_old_spreadsheet: 'This spreadsheet is in an old format or has a password. Save it as .xlsx or CSV',
   file_damaged_spreadsheet: 'The spreadsheet cannot be opened. Save it again as .xlsx or CSV',
   file_too_wide: 'The table has more than 256 columns',
-  file_open_quote: 'A quotation mark opens here and never closes',
   xml_too_large: 'An XML file takes up to 5 MB',
   zip_damaged: 'The ZIP is damaged or cut off',
   zip_entry_damaged: 'This file is damaged inside the ZIP',
@@ -46,10 +45,12 @@ export const fileProblems = {
   row_totals_ambiguous: "The total may be each line's or the whole sale's. Choose which",
   row_totals_differ: 'The rows of this sale do not repeat the same total',
   row_sale_conflict: 'The sale {{value}} is already stored with another total, {{stored}}',
+  row_sale_id_needed: "These rows repeat one sale's total. Pick the column with the sale's number",
   row_account_missing: 'The account is missing',
-  row_direction_missing: 'Nothing says whether this is a credit or a debit',
+  row_direction_missing:
+    'Nothing says whether this is a credit or a debit. Add a direction column, or a minus to debits',
   row_direction_unknown: '"{{value}}" is neither a credit nor a debit',
-  row_direction_conflict: 'The row is marked as both a credit and a debit',
+  row_direction_conflict: 'The row reads as both a credit and a debit. Check its sign and its columns',
 
   // A document
   nfce_expected: 'This is not an NFC-e. Invoices from suppliers are imported as invoices',
@@ -60,10 +61,11 @@ export const fileProblems = {
   channel_unknown: 'The channel "{{value}}" is not known, and counts as "counter"',
   stated_total_differs: "The file's total line says {{stated}}, but its valid rows add up to {{sum}}",
   dates_may_be_month_first: 'Dates such as {{value}} were read day first. Check that the month does not come first',
+  dates_read_month_first: 'Dates were read month first, because {{value}} cannot be read day first',
   dates_in_future: 'The date {{value}} is in the future',
   net_amount_used: 'The file has no gross amount, so the column "{{value}}" was used',
   column_rivalled: 'The column "{{value}}" was used, but "{{other}}" could hold the same field. Check the columns',
-  sheet_skipped: 'The sheet "{{value}}" lacks the needed columns and was not read',
+  sheet_skipped: 'This sheet was not read, because its columns are not those of the main table',
   nfce_test: 'Test documents are not sales',
 } as const;
 

@@ -2,10 +2,12 @@ import type { SchemaChange } from '../columns';
 import { createAccountTables } from './0001-accounts';
 import { createImportTables } from './0002-imports';
 import { createAlertTables } from './0005-alerts';
+import { createFileLayoutTables } from './0008-file-layouts';
 
 /** Applied in the order of their names. A released one never changes. */
 export const schemaChanges: Record<string, SchemaChange> = {
   '0001-accounts': createAccountTables,
   '0002-imports': createImportTables,
   '0005-alerts': createAlertTables,
+  '0008-file-layouts': createFileLayoutTables,
 };
