@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { claimDatabase } from './database/claim';
+import { acceptSockets, serveLiveSocket } from './alerts/live/socket';
 import { migrateDatabase } from './database/migrate';
 import { openEngine } from './database/open';
 import type { EventBus } from './events';
@@ -38,10 +39,12 @@ export async function startServer(settings: Settings, build: Build = { version: 
 
   const app = await createApp(settings, build.version);
   const services: Services = { settings, db: engine.db, run: runner.run, events, log: app.log };
+  await acceptSockets(app);
   await serveWebApp(app, build.webDir);
   await app.register(
     async (api) => {
       await serveRoutes(api, routes, services, engine);
+      serveLiveSocket(api, services);
     },
     { prefix: '/api' },
   );

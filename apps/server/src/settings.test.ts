@@ -8,7 +8,7 @@ test('with no settings the server is private to this machine', () => {
     host: '127.0.0.1',
     publicUrl: 'http://127.0.0.1:8080',
     databaseUrl: undefined,
-    pushRelayUrl: undefined,
+    pushRelay: undefined,
   });
 });
 

@@ -22,9 +22,19 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   PUSH_RELAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUSH_RELAY_AUTHORIZATION: z.string().optional(),
+  PUSH_RELAY_IOS_TOPIC: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(10).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+export interface RelaySettings {
+  url: string;
+  /** The Authorization header, for a proxy in front of the relay. */
+  authorization?: string;
+  /** The bundle identifier of the operator's iOS build. */
+  iosTopic?: string;
+}
 
 export interface Settings {
   host: string;
@@ -38,7 +48,7 @@ export interface Settings {
   tlsProxy?: string[];
   allowRegistration: boolean;
   mail?: { smtpUrl: string; from: string };
-  pushRelayUrl?: string;
+  pushRelay?: RelaySettings;
   requestsPerMinute: number;
   logLevel: string;
   /** Set by the demo command alone. */
@@ -57,6 +67,9 @@ function conflictIn(env: z.infer<typeof environmentSchema>): string | undefined 
   const isExposed = !isLoopback(env.HOST) || env.TLS_PROXY !== undefined;
   if (!env.TLS_CERT_FILE !== !env.TLS_KEY_FILE) return 'Set TLS_CERT_FILE and TLS_KEY_FILE together.';
   if (!env.SMTP_URL !== !env.MAIL_FROM) return 'Set SMTP_URL and MAIL_FROM together.';
+  if (env.PUSH_RELAY_URL && new URL(env.PUSH_RELAY_URL).username) {
+    return 'Move the credentials in PUSH_RELAY_URL to PUSH_RELAY_AUTHORIZATION.';
+  }
   if (isExposed && !env.TLS_CERT_FILE && !env.TLS_PROXY) {
     return `HOST ${env.HOST} is reachable from other machines. Set TLS_CERT_FILE and TLS_KEY_FILE, or TLS_PROXY.`;
   }
@@ -86,7 +99,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
     tlsProxy: env.TLS_PROXY,
     allowRegistration: env.ALLOW_REGISTRATION,
     mail: env.SMTP_URL && env.MAIL_FROM ? { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
-    pushRelayUrl: env.PUSH_RELAY_URL,
+    pushRelay: env.PUSH_RELAY_URL
+      ? { url: env.PUSH_RELAY_URL, authorization: env.PUSH_RELAY_AUTHORIZATION, iosTopic: env.PUSH_RELAY_IOS_TOPIC }
+      : undefined,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     logLevel: env.LOG_LEVEL,
     isDemo: false,

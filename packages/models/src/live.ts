@@ -16,7 +16,7 @@ export const liveCloseCodes = {
   tooManySockets: 4429,
 } as const;
 
-/** The client's first message. Sent again with a refreshed token, it keeps the socket open. */
+/** The client's first and only message. When the token expires the socket closes, and the client resumes. */
 export const liveAuthSchema = z.object({
   type: z.literal('auth'),
   accessToken: z.string(),

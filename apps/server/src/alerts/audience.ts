@@ -1,25 +1,30 @@
-import { groupBy } from '@ffm/models';
+import { groupBy, type Locale } from '@ffm/models';
 import type { Db } from '../database/schema';
 
 /** An active member, and what they see right now. */
 export interface Viewer {
   userId: string;
+  locale: Locale;
   sees(companyId: string): boolean;
 }
 
-/** Every active member of a network, read at once: what `resolveScope` tells of one. */
-export async function viewersOf(db: Db, networkId: string): Promise<Viewer[]> {
+/** What `resolveScope` tells of one member, for many at once: those named, or the whole network. By user id. */
+export async function viewersOf(db: Db, networkId: string, userIds?: string[]): Promise<Map<string, Viewer>> {
   const rows = await db
     .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.user_id')
     .leftJoin('membership_companies', 'membership_companies.membership_id', 'memberships.id')
-    .select(['user_id', 'role', 'all_companies', 'company_id'])
+    .select(['users.id', 'locale', 'role', 'all_companies', 'company_id'])
     .where('memberships.network_id', '=', networkId)
     .where('status', '=', 'active')
-    .$narrowType<{ user_id: string }>()
+    .$if(userIds !== undefined, (query) => query.where('memberships.user_id', 'in', userIds ?? []))
     .execute();
-  return [...groupBy(rows, (row) => row.user_id)].map(([userId, grants]) => {
-    const seesAll = grants.some(({ role, all_companies }) => role === 'admin' || all_companies === 1);
+  const viewers = new Map<string, Viewer>();
+  for (const [userId, grants] of groupBy(rows, (row) => row.id)) {
+    const [{ locale, role, all_companies }] = grants;
+    const seesAll = role === 'admin' || all_companies === 1;
     const listed = new Set(grants.map((grant) => grant.company_id));
-    return { userId, sees: (companyId) => seesAll || listed.has(companyId) };
-  });
+    viewers.set(userId, { userId, locale, sees: (companyId) => seesAll || listed.has(companyId) });
+  }
+  return viewers;
 }

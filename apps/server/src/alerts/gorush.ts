@@ -1,9 +1,10 @@
 import type { AlertType, DevicePlatform } from '@ffm/models';
+import type { RelaySettings } from '../settings';
 import type { Wording } from './wording';
 
 /** Gorush refuses a request with more notifications than its `max_notification`, which is this by default. */
 export const MAX_PUSHES_PER_REQUEST = 100;
-export const RELAY_TIMEOUT_MS = 10_000;
+const RELAY_TIMEOUT_MS = 10_000;
 
 export interface Push extends Wording {
   alertId: string;
@@ -11,12 +12,6 @@ export interface Push extends Wording {
   token: string;
   platform: DevicePlatform;
   unread: number;
-}
-
-export interface RelaySettings {
-  url: string;
-  /** The app's bundle identifier, which Apple asks for as the topic. */
-  iosTopic: string;
 }
 
 // The tag and the collapse id make the phone replace a copy of the same alert. expo-notifications reads a push's data
@@ -51,7 +46,10 @@ export async function postToRelay(relay: RelaySettings, pushes: Push[]): Promise
   try {
     const response = await fetch(relay.url, {
       method: 'POST',
-      headers: { 'content-type': 'application/json' },
+      headers: {
+        'content-type': 'application/json',
+        ...(relay.authorization && { authorization: relay.authorization }),
+      },
       body: JSON.stringify({ notifications: pushes.map((push) => toGorush(push, relay)) }),
       redirect: 'manual',
       signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),

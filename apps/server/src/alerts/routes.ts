@@ -1,5 +1,14 @@
 import type { Route } from '../http/route';
+import { deviceRoutes } from './devices';
 import { feedKeyRoutes } from './feed-keys';
+import { inboxRoutes } from './inbox';
+import { preferenceRoutes } from './preferences';
 import { targetRoutes } from './targets';
 
-export const alertRoutes: Route[] = [...feedKeyRoutes, ...targetRoutes];
+export const alertRoutes: Route[] = [
+  ...deviceRoutes,
+  ...feedKeyRoutes,
+  ...inboxRoutes,
+  ...preferenceRoutes,
+  ...targetRoutes,
+];

@@ -16,7 +16,7 @@ export interface NewAlert {
 type AddressedAlert = NewAlert & { id: string; userIds: string[] };
 
 async function address({ tx }: Writing, networkId: string, alerts: NewAlert[]): Promise<AddressedAlert[]> {
-  const viewers = await viewersOf(tx, networkId);
+  const viewers = [...(await viewersOf(tx, networkId)).values()];
   const mutedRows = await tx
     .selectFrom('muted_alerts')
     .selectAll()
