@@ -1,0 +1,35 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ConfirmHost } from '@/components/dialogs/ConfirmHost';
+import { ToastHost } from '@/components/dialogs/ToastHost';
+import { AppProviders } from '@/context/AppProviders';
+import { useStartup } from '@/hooks/core/useStartup';
+import { activeNetworkOf, useSession } from '@/stores/session';
+
+export default function AppRoot(): ReactElement | null {
+  const ready = useStartup();
+  const signedIn = useSession(({ status }) => status === 'signedIn');
+  const hasNetwork = useSession((session) => activeNetworkOf(session) !== undefined);
+  if (!ready) return null;
+
+  // A route that its guard closes gives way to the first open group. Routes outside the groups are always open.
+  return (
+    <AppProviders>
+      <StatusBar />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={signedIn && hasNetwork}>
+          <Stack.Screen name="(network)" />
+        </Stack.Protected>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(account)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+      <ConfirmHost />
+      <ToastHost />
+    </AppProviders>
+  );
+}

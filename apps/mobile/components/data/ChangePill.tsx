@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { useFormat } from '@/hooks/core/useFormat';
+
+/** Smaller changes are written as 0.0%. */
+export const SMALLEST_CHANGE = 0.0005;
+
+/** A rise or a fall. Null, a change from nothing, reads "new". */
+export function ChangePill({ change }: { change: number | null }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (change === null) return <StatusPill tone="info" label={t('common.new')} />;
+  if (Math.abs(change) < SMALLEST_CHANGE) return <StatusPill label={format.change(change)} />;
+  return (
+    <StatusPill
+      tone={change > 0 ? 'success' : 'danger'}
+      icon={change > 0 ? 'arrow-up' : 'arrow-down'}
+      label={format.change(change)}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MultiChoiceSheet } from '@/components/dialogs/ChoiceSheet';
+import { centred } from '@/components/layout/Screen';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { useCompanyChoices } from '@/hooks/core/useCompanies';
+import { useFilter } from '@/hooks/core/useFilter';
+import { useFormat } from '@/hooks/core/useFormat';
+import { space, themedStyles, useIsWide, type ContentWidth } from '@/styles/theme';
+import { presets } from '@/utils/periods';
+import { RangeSheet } from './RangeSheet';
+
+export function FilterBar({ width = 'reading' }: { width?: ContentWidth }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const wide = useIsWide();
+  const filter = useFilter();
+  const { choices, summarize } = useCompanyChoices();
+  const [open, setOpen] = useState<'companies' | 'range' | null>(null);
+  const companies = summarize(filter.companyIds);
+  const dates = useFormat().range(filter.range);
+  const close = (): void => setOpen(null);
+
+  return (
+    <View testID="filter-bar" style={styles.panel}>
+      <View style={[styles.rows, centred(width), wide && styles.oneRow]}>
+        <Row role="radiogroup" aria-label={t('filter.period')} gap="xs" style={wide && styles.widePresets}>
+          {[...presets, 'custom' as const].map((preset) => (
+            <Chip
+              key={preset}
+              label={t(`filter.presets.${preset}`)}
+              selected={filter.period.preset === preset}
+              onPress={() => (preset === 'custom' ? setOpen('range') : filter.change({ period: { preset } }))}
+              style={styles.preset}
+            />
+          ))}
+        </Row>
+        <Row gap="md" justify="space-between" grow={wide} style={!wide && styles.tucked}>
+          <Tappable
+            aria-label={`${t('common.companies')}: ${companies}`}
+            onPress={() => setOpen('companies')}
+            style={styles.shrink}
+          >
+            <Row gap="xs">
+              <Icon name={filter.companyIds.length > 0 ? 'funnel' : 'business-outline'} size={16} />
+              <AppText variant="small" color="primary" strong numberOfLines={1} style={styles.shrink}>
+                {companies}
+              </AppText>
+              <Icon name="chevron-down" size={16} />
+            </Row>
+          </Tappable>
+          <Tappable aria-label={`${t('filter.period')}: ${dates}`} onPress={() => setOpen('range')}>
+            <Row gap="xs">
+              <Icon name="calendar-outline" size={16} />
+              <AppText variant="small" color="primary">
+                {dates}
+              </AppText>
+            </Row>
+          </Tappable>
+        </Row>
+      </View>
+      {open === 'companies' && (
+        <MultiChoiceSheet
+          title={t('common.companies')}
+          options={choices}
+          values={filter.companyIds}
+          allLabel={t('filter.allCompanies')}
+          // Every company ticked is "all", which also takes in those added later.
+          onChange={(ids) => filter.change({ companyIds: ids.length === choices.length ? [] : ids })}
+          onClose={close}
+        />
+      )}
+      {open === 'range' && (
+        <RangeSheet
+          range={filter.range}
+          onChange={(range) => filter.change({ period: { preset: 'custom', ...range } })}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  panel: { backgroundColor: palette.tint },
+  rows: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  oneRow: { flexDirection: 'row', gap: space.xxl, paddingBottom: space.xs },
+  widePresets: { width: 400 },
+  preset: { flexGrow: 1 },
+  tucked: { marginTop: -space.xs },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ADD_BUTTON_SIZE, AddButton, type AddButtonProps } from '@/components/buttons/AddButton';
+import { Pile } from '@/components/ui/Flex';
+import { LoadingState } from '@/components/ui/States';
+import { useBottomInset } from '@/hooks/core/useBottomInset';
+import type { Paged } from '@/hooks/core/usePagedList';
+import { usePullToRefresh } from '@/hooks/core/usePullToRefresh';
+import type { Loaded } from '@/hooks/core/useServerData';
+import { space } from '@/styles/theme';
+import { DataFrame, type DataFrameProps } from './DataScreen';
+import { MissingData, RefreshFailure } from './Freshness';
+import { centred } from './Screen';
+
+interface Props<Data, Item> extends DataFrameProps<Data> {
+  query: Loaded<Data> | Paged<Data>;
+  items: (data: Data) => Item[];
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so keep no state in them. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Scrolls with the list, such as a summary box. */
+  header?: (data: Data) => ReactNode;
+  empty: ReactElement;
+  add?: AddButtonProps | false;
+}
+
+/** A data screen whose content is a list of any length. */
+export function ListScreen<Data, Item>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  empty,
+  add,
+  ...frame
+}: Props<Data, Item>): ReactElement {
+  const { query, width = 'reading' } = frame;
+  const paging = 'loadMore' in query ? query : undefined;
+  const slot = [styles.slot, centred(width)];
+  const paddingBottom = useBottomInset() + space.xxl + (add ? ADD_BUTTON_SIZE : 0);
+  const top = query.data === undefined ? null : header?.(query.data);
+  return (
+    <DataFrame {...frame}>
+      <FlashList
+        data={query.data === undefined ? [] : items(query.data)}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => <View style={slot}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={
+          <Pile style={top || query.error ? slot : undefined}>
+            <RefreshFailure query={query} />
+            {top}
+          </Pile>
+        }
+        ListEmptyComponent={query.data === undefined ? <MissingData query={query} /> : empty}
+        ListFooterComponent={paging?.loadingMore ? <LoadingState /> : null}
+        onEndReached={paging?.loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={usePullToRefresh(query.refresh)}
+        // A new record belongs in view at the top, not above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom }}
+      />
+      {add && <AddButton {...add} />}
+    </DataFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { paddingHorizontal: space.lg, paddingTop: space.md },
+});

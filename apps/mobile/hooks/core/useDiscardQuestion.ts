@@ -1,0 +1,19 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { askToConfirm } from '@/stores/overlays';
+
+/** Asks before the user leaves a screen with unsaved changes. */
+export function useDiscardQuestion(unsaved: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, async ({ data }) => {
+    const discard = await askToConfirm({
+      title: t('common.discard.title'),
+      text: t('common.discard.text'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      danger: true,
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+}

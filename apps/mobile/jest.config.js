@@ -1,0 +1,22 @@
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
+    setupFiles: ['<rootDir>/test/nativeMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  })),
+};

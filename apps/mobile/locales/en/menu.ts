@@ -1,0 +1,33 @@
+export const menu = {
+  tabs: {
+    dashboard: 'Dashboard',
+    invoices: 'Invoices',
+    alerts: 'Alerts',
+    more: 'More',
+  },
+  sections: {
+    sales: 'Sales',
+    finance: 'Finance',
+    data: 'Data',
+    network: 'Network',
+    account: 'Account',
+  },
+  rows: {
+    breakdown: 'Company breakdown',
+    hourly: 'Hourly analysis',
+    products: 'Products',
+    delivery: 'Delivery',
+    bi: 'BI',
+    targets: 'Sales targets',
+    pnl: 'P&L',
+    transactions: 'Transactions',
+    accounts: 'Chart of accounts',
+    imports: 'Imports',
+    feedKeys: 'Feed keys',
+    companies: 'Companies & establishments',
+    members: 'Members',
+    networks: 'Switch network',
+    alertSettings: 'Alert preferences',
+    settings: 'Settings',
+  },
+};

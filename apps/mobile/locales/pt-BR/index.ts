@@ -1,0 +1,3 @@
+export { common } from './common';
+export { filter } from './filter';
+export { menu } from './menu';

@@ -1,0 +1,4 @@
+import { dashboardEndpoints } from '@ffm/models';
+import { serviceFor } from '@/services/core/client';
+
+export const dashboardService = serviceFor(dashboardEndpoints);

@@ -1,0 +1,47 @@
+import { completeCnpj, type Company, type Network, type User } from '@ffm/models';
+
+export const PASSWORD = 'correct horse battery';
+
+function company(
+  id: string,
+  tradeName: string,
+  establishmentType: Company['establishmentType'],
+  index: number,
+): Company {
+  const cnpj = completeCnpj(`11222333000${index}`);
+  return { id, tradeName, legalName: `${tradeName} Ltda`, cnpj, segment: 'Food', establishmentType, active: true };
+}
+
+export function freshWorld() {
+  const user: User = {
+    id: 'owner',
+    email: 'owner@example.com',
+    displayName: 'Owner',
+    biometricEnabled: false,
+    locale: 'en',
+    createdAt: '2026-01-01T12:00:00.000Z',
+  };
+  const network: Network = {
+    id: 'network',
+    name: 'Test Network',
+    holdingCnpj: null,
+    role: 'admin',
+    allCompanies: true,
+    timeZone: 'America/Sao_Paulo',
+    utcOffsetMinutes: -180,
+  };
+  return {
+    user,
+    networks: [network],
+    companies: [
+      company('a', 'Company A', 'store', 1),
+      company('b', 'Company B', 'drive_thru', 2),
+      company('c', 'Company C', 'store', 3),
+    ],
+    /** The sign-in stand-in: with this set, every token is refused with 401. */
+    sessionRevoked: false,
+  };
+}
+
+/** What the fakes answer from. Tests change it freely, and each starts with a fresh one. */
+export const world = freshWorld();
