@@ -45,3 +45,10 @@ export function timestampOf({ date, secondOfDay }: LocalTime, timeZone: string):
 export function toInstant(at: Timestamp): Instant {
   return new Date(at).toISOString();
 }
+
+/** Reads a valid ISO 8601 date and time. One with no offset is in the zone. */
+export function timestampOfText(text: string, timeZone: string): Timestamp {
+  if (/(Z|[-+]\d\d:\d\d)$/.test(text)) return Date.parse(text);
+  const secondOfDay = Math.floor((Date.parse(`${text}Z`) % DAY_MS) / 1000);
+  return timestampOf({ date: text.slice(0, 10), secondOfDay }, timeZone);
+}

@@ -1,13 +1,17 @@
 import { alertRoutes } from './alerts/routes';
+import { deliveryRoutes } from './delivery/routes';
 import { fileRoutes } from './files/templates';
 import { healthRoutes } from './http/health';
 import type { Route } from './http/route';
 import { importRoutes } from './imports/routes';
+import { ledgerRoutes } from './ledger/routes';
 
 // prettier-ignore
 export const routes: Route[] = [
   ...alertRoutes,
+  ...deliveryRoutes,
   ...fileRoutes,
   ...healthRoutes,
   ...importRoutes,
+  ...ledgerRoutes,
 ];

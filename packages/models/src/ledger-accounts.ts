@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removalSchema } from './companies';
 import { endpoint } from './endpoint';
 import { idParamsSchema, idSchema, lineSchema, listOf, type Direction } from './fields';
 
@@ -66,6 +67,6 @@ export const ledgerAccountEndpoints = {
     summary: 'Delete an account, or archive it if it has entries',
     access: 'editCatalog',
     params: idParamsSchema,
-    response: z.object({ archived: z.boolean() }),
+    response: removalSchema,
   }),
 };

@@ -7,6 +7,8 @@ import { schemaChanges } from '../database/migrations';
 import { openEngine, sqliteFileIn, withEngine } from '../database/open';
 import { moveToPostgres, restoreBackup } from '../database/restore';
 import { appliedChanges } from '../database/versions';
+import { verifyDeliveryTotals } from '../delivery/totals';
+import { verifyLedgerTotals } from '../ledger/totals';
 import { OperatorError, type Settings } from '../settings';
 
 const MAX_FINDINGS_SHOWN = 20;
@@ -23,7 +25,11 @@ async function findFaults(engine: Engine): Promise<string[]> {
     throw new OperatorError('This database is not on this release yet. Start the server once, then verify.');
   }
   const damage = await findDamage(engine);
-  return damage;
+  const rollups = await engine.snapshot(async (db) => [
+    ...(await verifyDeliveryTotals(db)),
+    ...(await verifyLedgerTotals(db)),
+  ]);
+  return [...damage, ...rollups];
 }
 
 export async function verify(settings: Settings): Promise<void> {

@@ -1,14 +1,18 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts';
 import type { AlertTables } from './tables/alerts';
+import type { DeliveryTables } from './tables/delivery';
 import type { FileLayoutTables } from './tables/file-layouts';
 import type { ImportTables } from './tables/imports';
+import type { LedgerTables } from './tables/ledger';
 
 // prettier-ignore
 export type Tables =
   & AccountTables
   & AlertTables
+  & DeliveryTables
   & FileLayoutTables
-  & ImportTables;
+  & ImportTables
+  & LedgerTables;
 
 export type Db = Kysely<Tables>;

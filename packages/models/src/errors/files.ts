@@ -47,6 +47,9 @@ export const fileProblems = {
   row_sale_conflict: 'The sale {{value}} is already stored with another total, {{stored}}',
   row_sale_id_needed: "These rows repeat one sale's total. Pick the column with the sale's number",
   row_account_missing: 'The account is missing',
+  row_account_unknown: 'The account "{{value}}" is not in the chart of accounts',
+  row_account_ambiguous: '"{{value}}" fits more than one account. Use its exact code',
+  row_account_archived: 'The account "{{value}}" is archived',
   row_direction_missing:
     'Nothing says whether this is a credit or a debit. Add a direction column, or a minus to debits',
   row_direction_unknown: '"{{value}}" is neither a credit nor a debit',

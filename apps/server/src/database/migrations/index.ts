@@ -2,6 +2,8 @@ import type { SchemaChange } from '../columns';
 import { createAccountTables } from './0001-accounts';
 import { createImportTables } from './0002-imports';
 import { createAlertTables } from './0005-alerts';
+import { createLedgerTables } from './0006-ledger';
+import { createDeliveryTables } from './0007-delivery';
 import { createFileLayoutTables } from './0008-file-layouts';
 
 /** Applied in the order of their names. A released one never changes. */
@@ -9,5 +11,7 @@ export const schemaChanges: Record<string, SchemaChange> = {
   '0001-accounts': createAccountTables,
   '0002-imports': createImportTables,
   '0005-alerts': createAlertTables,
+  '0006-ledger': createLedgerTables,
+  '0007-delivery': createDeliveryTables,
   '0008-file-layouts': createFileLayoutTables,
 };
