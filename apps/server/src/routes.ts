@@ -4,6 +4,7 @@ import { fileRoutes } from './files/templates';
 import { healthRoutes } from './http/health';
 import type { Route } from './http/route';
 import { importRoutes } from './imports/routes';
+import { invoiceRoutes } from './invoices/routes';
 import { ledgerRoutes } from './ledger/routes';
 
 // prettier-ignore
@@ -13,5 +14,6 @@ export const routes: Route[] = [
   ...fileRoutes,
   ...healthRoutes,
   ...importRoutes,
+  ...invoiceRoutes,
   ...ledgerRoutes,
 ];

@@ -6,7 +6,7 @@ import type { XmlNode } from './xml';
 export type Group = XmlNode | undefined;
 
 // Thirteen whole digits is the layout's own limit, and keeps centavos within a safe integer.
-const DECIMAL = /^-?\d{1,13}(\.\d{1,20})?$/;
+const DECIMAL = /^\d{1,13}(\.\d{1,20})?$/;
 const ACCESS_KEY = /^\d{6}[0-9A-Z]{12}\d{26}$/;
 
 export function child(group: Group, name: string): Group {

@@ -4,6 +4,7 @@ import type { AlertTables } from './tables/alerts';
 import type { DeliveryTables } from './tables/delivery';
 import type { FileLayoutTables } from './tables/file-layouts';
 import type { ImportTables } from './tables/imports';
+import type { InvoiceTables } from './tables/invoices';
 import type { LedgerTables } from './tables/ledger';
 
 // prettier-ignore
@@ -13,6 +14,7 @@ export type Tables =
   & DeliveryTables
   & FileLayoutTables
   & ImportTables
+  & InvoiceTables
   & LedgerTables;
 
 export type Db = Kysely<Tables>;

@@ -1,9 +1,11 @@
 import type { ImportKind } from '@ffm/models';
 import { orNotFound } from '../http/api-error';
+import { invoiceImporter } from '../invoices/importer';
 import type { Importer } from './importer';
 
 // prettier-ignore
 const importers: Partial<Record<ImportKind, Importer<unknown>>> = {
+  invoice: invoiceImporter,
 };
 
 export function importerFor(kind: ImportKind): Importer<unknown> {

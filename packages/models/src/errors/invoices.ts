@@ -1,15 +1,16 @@
 /** Also the codes of an invoice preview's row errors. A `{{name}}` is filled in from the error's `values`. */
 export const invoiceErrors = {
   invoice_duplicate: [409, 'Invoice already imported'],
-  invoice_event_duplicate: [409, 'Event already imported'],
-  invoice_none_found: [422, 'The upload holds no XML file'],
-  invoice_too_many: [413, 'An upload takes up to 5,000 invoices and events'],
   invoice_is_nfce: [422, 'This is an NFC-e, a sale to a consumer. Import it as sales'],
   invoice_recipient_unknown: [422, 'The recipient, CNPJ {{cnpj}}, is not one of your companies'],
   invoice_recipient_missing: [422, 'The recipient has no CNPJ, so the invoice belongs to none of your companies'],
   invoice_recipient_inactive: [422, 'The recipient, CNPJ {{cnpj}}, is deactivated and takes no new invoices'],
   invoice_amount_too_large: [422, 'A total of this invoice is 10 billion reais or more'],
   invoice_key_taken: [422, 'Another invoice already has this access key'],
+  invoice_event_environment: [
+    422,
+    'One of the event and its invoice is from the test environment, and the other is not',
+  ],
   nfe_too_large: [413, 'An XML file takes up to 5 MB'],
   nfe_too_deep: [422, 'The XML is nested more than 32 levels deep'],
   nfe_empty: [422, 'The file is empty'],

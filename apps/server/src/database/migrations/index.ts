@@ -1,6 +1,7 @@
 import type { SchemaChange } from '../columns';
 import { createAccountTables } from './0001-accounts';
 import { createImportTables } from './0002-imports';
+import { createInvoiceTables } from './0004-invoices';
 import { createAlertTables } from './0005-alerts';
 import { createLedgerTables } from './0006-ledger';
 import { createDeliveryTables } from './0007-delivery';
@@ -10,6 +11,7 @@ import { createFileLayoutTables } from './0008-file-layouts';
 export const schemaChanges: Record<string, SchemaChange> = {
   '0001-accounts': createAccountTables,
   '0002-imports': createImportTables,
+  '0004-invoices': createInvoiceTables,
   '0005-alerts': createAlertTables,
   '0006-ledger': createLedgerTables,
   '0007-delivery': createDeliveryTables,
