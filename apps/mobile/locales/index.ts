@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { usePreferences } from '@/stores/preferences';
+import { createFormat } from '@/utils/format';
 import * as en from './en';
 import * as ptBR from './pt-BR';
 
@@ -48,6 +49,11 @@ void i18n.use(initReactI18next).init({
   // React already shows every value as text.
   interpolation: { escapeValue: false },
 });
+
+// `{{total, money}}` writes an amount of the API in the reader's format, and leaves any other text as it is.
+i18n.services.formatter?.add('money', (value: string, language) =>
+  /^-?\d+\.\d\d$/.test(value) ? createFormat(language as Locale, 0).money(value) : value,
+);
 
 usePreferences.subscribe(() => {
   if (i18n.language !== preferredLanguage()) void i18n.changeLanguage(preferredLanguage());

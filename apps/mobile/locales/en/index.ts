@@ -1,3 +1,4 @@
 export { common } from './common';
 export { filter } from './filter';
+export { invoiceFiles } from './invoiceFiles';
 export { menu } from './menu';

@@ -8,6 +8,7 @@ import { openEngine, sqliteFileIn, withEngine } from '../database/open';
 import { moveToPostgres, restoreBackup } from '../database/restore';
 import { appliedChanges } from '../database/versions';
 import { verifyDeliveryTotals } from '../delivery/totals';
+import { verifyInvoiceTotals } from '../invoices/totals';
 import { verifyLedgerTotals } from '../ledger/totals';
 import { OperatorError, type Settings } from '../settings';
 
@@ -27,6 +28,7 @@ async function findFaults(engine: Engine): Promise<string[]> {
   const damage = await findDamage(engine);
   const rollups = await engine.snapshot(async (db) => [
     ...(await verifyDeliveryTotals(db)),
+    ...(await verifyInvoiceTotals(db)),
     ...(await verifyLedgerTotals(db)),
   ]);
   return [...damage, ...rollups];

@@ -72,12 +72,12 @@ function toPreviewed(triage: Triage, { uploaded, companyId, outcome }: AcceptedI
 
 /** With nothing to import, the first cause is the answer. */
 function refuseUpload(errors: ImportProblem[]): ApiError {
-  const [first] = errors;
-  if (!first) return new ApiError('invoice_duplicate');
-  const { code, ...cause } = first;
-  const known = code === 'xml_too_large' ? 'nfe_too_large' : code;
-  const details = { ...cause, errors: errors.slice(0, MAX_LISTED_PROBLEMS) };
-  return new ApiError(known in errorCatalog ? (known as ErrorCode) : 'file_unusable', details);
+  const [problem] = errors;
+  if (!problem) return new ApiError('invoice_duplicate');
+  const code = problem.code === 'xml_too_large' ? 'nfe_too_large' : problem.code;
+  const { message, values } = problem;
+  const details = { message, values, problem, errors: errors.slice(0, MAX_LISTED_PROBLEMS) };
+  return new ApiError(code in errorCatalog ? (code as ErrorCode) : 'file_unusable', details);
 }
 
 async function storeDocuments(

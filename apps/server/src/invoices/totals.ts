@@ -1,20 +1,18 @@
 import {
-  daysOf,
   groupBy,
   INVOICE_TAXES,
-  monthOf,
   toMoney,
   type Centavos,
-  type DateRange,
   type InvoiceStatus,
   type InvoiceSummary,
   type InvoiceTax,
   type InvoiceTotal,
 } from '@ffm/models';
 import { sql } from 'kysely';
-import type { Db, Tables } from '../database/schema';
+import type { Db } from '../database/schema';
 import type { InvoiceAmountColumn, InvoiceBucket } from '../database/tables/invoices';
 import type { Filter } from '../http/scope';
+import { periodsOf, PeriodTotals } from '../period-totals';
 import type { Writing } from '../workers/tasks';
 import type { InvoiceChange, InvoiceRow } from './store';
 
@@ -37,34 +35,27 @@ export type BucketSums = Amounts & { bucket: InvoiceBucket; count: number };
 /** Selects the sum of each amount, from `invoices` or from `invoice_totals`. */
 export const amountSums = AMOUNT_COLUMNS.map((column) => sql<Centavos>`sum(${sql.ref(column)})`.as(column));
 
-export async function updateTotals(writing: Writing, networkId: string, changes: InvoiceChange[]): Promise<void> {
-  const deltas = new Map<string, Tables['invoice_totals']>();
-  function add(row: InvoiceRow, sign: number): void {
-    const { company_id, status, bucket } = row;
-    for (const period of [row.issue_date, row.issue_date.slice(0, 7)]) {
-      const key = [period, company_id, status, bucket].join();
-      const delta = deltas.get(key) ?? {
-        network_id: networkId,
-        period,
-        company_id,
-        status,
-        bucket,
-        count: 0,
-        ...NO_AMOUNTS,
-      };
-      delta.count += sign;
-      for (const column of AMOUNT_COLUMNS) delta[column] += sign * row[column];
-      deltas.set(key, delta);
-    }
+const KEY_COLUMNS = ['network_id', 'company_id', 'status', 'bucket'] as const;
+
+function totalsOf(
+  changes: InvoiceChange[],
+): PeriodTotals<Pick<InvoiceRow, (typeof KEY_COLUMNS)[number]>, InvoiceAmountColumn | 'count'> {
+  const totals: ReturnType<typeof totalsOf> = new PeriodTotals([...KEY_COLUMNS], ['count', ...AMOUNT_COLUMNS]);
+  function count(row: InvoiceRow, sign: 1 | -1): void {
+    const { network_id, company_id, status, bucket } = row;
+    totals.add({ network_id, company_id, status, bucket }, row.issue_date, { ...row, count: 1 }, sign);
   }
   for (const { before, after } of changes) {
-    if (before) add(before, -1);
-    if (after) add(after, 1);
+    if (before) count(before, -1);
+    if (after) count(after, 1);
   }
+  return totals;
+}
 
-  const rows = [...deltas.values()];
+export async function updateTotals(writing: Writing, networkId: string, changes: InvoiceChange[]): Promise<void> {
+  const rows = totalsOf(changes).rows();
   await writing.insertMany('invoice_totals', rows, {
-    key: ['network_id', 'period', 'company_id', 'status', 'bucket'],
+    key: [...KEY_COLUMNS, 'period'],
     add: ['count', ...AMOUNT_COLUMNS],
   });
   const lowered = rows.flatMap(({ period, count }) => (count < 0 ? period : []));
@@ -76,15 +67,18 @@ export async function updateTotals(writing: Writing, networkId: string, changes:
     .execute();
 }
 
-/** A range is its whole months plus the days at its edges. */
-function periodsOf({ from, to }: DateRange): string[] {
-  const periods: string[] = [];
-  for (let month = monthOf(from); month.from <= to; month = monthOf(month.from, 1)) {
-    const part = { from: from > month.from ? from : month.from, to: to < month.to ? to : month.to };
-    if (part.from === month.from && part.to === month.to) periods.push(month.from.slice(0, 7));
-    else periods.push(...daysOf(part));
+/** Recomputes the totals from the invoices, a network at a time, and describes each difference. */
+export async function verifyInvoiceTotals(db: Db): Promise<string[]> {
+  const faults: string[] = [];
+  for (const { id } of await db.selectFrom('networks').select('id').execute()) {
+    const invoices = await db.selectFrom('invoices').selectAll().where('network_id', '=', id).execute();
+    const stored = await db.selectFrom('invoice_totals').selectAll().where('network_id', '=', id).execute();
+    const periods = totalsOf(invoices.map((after) => ({ before: undefined, after }))).periodsDifferingFrom(stored);
+    faults.push(
+      ...periods.map((period) => `The invoice totals of network ${id} differ from its invoices in ${period}`),
+    );
   }
-  return periods;
+  return faults;
 }
 
 export async function readTotals(db: Db, filter: Filter, status: InvoiceStatus | undefined): Promise<BucketSums[]> {

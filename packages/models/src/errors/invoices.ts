@@ -4,7 +4,7 @@ export const invoiceErrors = {
   invoice_is_nfce: [422, 'This is an NFC-e, a sale to a consumer. Import it as sales'],
   invoice_recipient_unknown: [422, 'The recipient, CNPJ {{cnpj}}, is not one of your companies'],
   invoice_recipient_missing: [422, 'The recipient has no CNPJ, so the invoice belongs to none of your companies'],
-  invoice_recipient_inactive: [422, 'The recipient, CNPJ {{cnpj}}, is deactivated and takes no new invoices'],
+  invoice_recipient_inactive: [422, 'The recipient, CNPJ {{cnpj}}, is deactivated and takes only cancellations'],
   invoice_amount_too_large: [422, 'A total of this invoice is 10 billion reais or more'],
   invoice_key_taken: [422, 'Another invoice already has this access key'],
   invoice_event_environment: [
