@@ -11,6 +11,7 @@ export const fileErrors = {
 export const fileProblems = {
   // A whole file
   file_empty: 'The file is empty',
+  file_no_header: 'The table has no header. Add a first row that names its columns',
   file_not_a_table: 'This is not a CSV or .xlsx table',
   file_old_spreadsheet: 'This spreadsheet is in an old format or has a password. Save it as .xlsx or CSV',
   file_damaged_spreadsheet: 'The spreadsheet cannot be opened. Save it again as .xlsx or CSV',

@@ -49,7 +49,7 @@ export function separateBody(header: GridRow, below: GridRow[], columns: ColumnM
       const isBareSum = row === below.at(-1) && !isDated(row) && labelColumns.every((at) => textAt(row, at) === '');
       return isBareSum ? 'total' : 'data';
     }
-    const looksCutOrMisseparated = /^\d+[-/.]\d+[-/.]?\d*$|([;\t|].*){3}|(\d,.*){3}/.test(first);
+    const looksCutOrMisseparated = /^\d+[-/.]\d|([;|].*){3}|(,\S.*){3}/.test(first);
     return !isInFooter && (filled.length > 3 || looksCutOrMisseparated) ? 'data' : 'note';
   }
 

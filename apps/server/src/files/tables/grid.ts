@@ -32,10 +32,13 @@ export function textOf(cell: Cell | undefined): string {
   return typeof cell === 'string' ? cell : (cell?.text ?? '');
 }
 
+/** More than any column keeps. */
+const MAX_CELL_LENGTH = 300;
 const UNTIDY = /[^!-~\u00a1-\u00ac\u00ae-\u024f ]|^[ '=]| $| {2}/;
 
 /** Drops what a person does not see in a cell: spare spaces, invisible characters, and a spreadsheet's text markers. */
-export function tidyCell(text: string): string {
+export function tidyCell(whole: string): string {
+  const text = whole.length > MAX_CELL_LENGTH ? whole.trim().slice(0, MAX_CELL_LENGTH) : whole;
   if (!UNTIDY.test(text)) return text;
   return text
     .replace(/\p{Cf}/gu, '')

@@ -37,6 +37,8 @@ export class IncompleteTable {
 export function findTable(kind: TableKind, grid: Grid, context: ReadingContext): Table | IncompleteTable | Fault {
   const header = findHeader(kind, grid.rows.slice(0, HEADER_SEARCH_ROWS), context);
   if (!header) return new Fault('file_empty');
+  if (header.cells.some((cell) => /^\d{1,4}[-/.]\d\d?[-/.]\d{1,4}\b/.test(textOf(cell))))
+    return new Fault('file_no_header');
   if (header.cells.length > MAX_TABLE_COLUMNS) return new Fault('file_too_wide');
 
   const signature = signatureOf(header.cells);

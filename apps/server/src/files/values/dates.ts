@@ -23,7 +23,8 @@ export interface Clock {
 
 /** Null where the text is no time of day. Takes the time out of a full date and time. */
 export function readClock(text: string): Clock | null {
-  if (/^0[.,]\d{3,}$/.test(text)) return clockOfDayFraction(text.slice(2));
+  // "0.30" is a time typed with a point, and any other fraction is a spreadsheet's part of a day.
+  if (/^0(,\d+|\.(\d|\d{3,}))$/.test(text)) return clockOfDayFraction(text.slice(2));
   const spaced = /^\d{3,6}$/.test(text) ? text.replace(/^(\d{1,2})(\d{2})(\d{2})?$/, '$1:$2:$3') : text;
   const match = CLOCK.exec(spaced) ?? CLOCK.exec(splitMoment(text)[1]);
   if (!match) return null;

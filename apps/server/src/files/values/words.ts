@@ -31,7 +31,7 @@ const PAYMENT_RULES: Rules<PaymentMethod> = [
   [/\bpix\b|pagamento instantaneo/, 'pix'],
   [/\b(vales?|vouchers?|vr|va|ticket|tiquete|alelo|sodexo|pluxee|caju|flash|benefici\w+|gift ?card)\b/, 'voucher'],
   [/refeicao|alimentacao|cartao presente|\bmeal\b/, 'voucher'],
-  [/(?=.*\bcred)(?=.*\bdeb)/, 'other'],
+  [/^(?=.*\bcred)(?=.*\bdeb)/, 'other'],
   [/debito|\b(deb|debit|debitcard|cd|electron|maestro)\b/, 'debit'],
   [/credito|\b(cred|credit|creditcard|cc|parcelad[oa]|amex)\b/, 'credit'],
   [/\b(dinheiro|din|especie|cash|money)\b/, 'cash'],
