@@ -1,11 +1,13 @@
 import type { ImportKind } from '@ffm/models';
 import { orNotFound } from '../http/api-error';
 import { invoiceImporter } from '../invoices/importer';
+import { ledgerImporter } from '../ledger/importer';
 import type { Importer } from './importer';
 
 // prettier-ignore
 const importers: Partial<Record<ImportKind, Importer<unknown>>> = {
   invoice: invoiceImporter,
+  ledger: ledgerImporter,
 };
 
 export function importerFor(kind: ImportKind): Importer<unknown> {
