@@ -6,6 +6,7 @@ import type { Route } from './http/route';
 import { importRoutes } from './imports/routes';
 import { invoiceRoutes } from './invoices/routes';
 import { ledgerRoutes } from './ledger/routes';
+import { salesRoutes } from './sales/routes';
 
 // prettier-ignore
 export const routes: Route[] = [
@@ -16,4 +17,5 @@ export const routes: Route[] = [
   ...importRoutes,
   ...invoiceRoutes,
   ...ledgerRoutes,
+  ...salesRoutes,
 ];

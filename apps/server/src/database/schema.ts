@@ -6,6 +6,7 @@ import type { FileLayoutTables } from './tables/file-layouts';
 import type { ImportTables } from './tables/imports';
 import type { InvoiceTables } from './tables/invoices';
 import type { LedgerTables } from './tables/ledger';
+import type { SalesTables } from './tables/sales';
 
 // prettier-ignore
 export type Tables =
@@ -15,6 +16,7 @@ export type Tables =
   & FileLayoutTables
   & ImportTables
   & InvoiceTables
-  & LedgerTables;
+  & LedgerTables
+  & SalesTables;
 
 export type Db = Kysely<Tables>;

@@ -1,4 +1,5 @@
 import type { Centavos, Channel, LocalDate, PaymentMethod } from '@ffm/models';
+import { sumOf } from './exact';
 
 export const QUANTITY_SCALE = 4;
 
@@ -35,4 +36,8 @@ export interface IncomingSale {
   items: IncomingItem[];
   /** Takes out the stored sale of this identity instead of adding one. */
   cancelled: boolean;
+}
+
+export function totalOf(sale: IncomingSale): Centavos {
+  return sumOf(sale.parts, (part) => part.amount);
 }

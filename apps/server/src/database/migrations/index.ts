@@ -1,6 +1,7 @@
 import type { SchemaChange } from '../columns';
 import { createAccountTables } from './0001-accounts';
 import { createImportTables } from './0002-imports';
+import { createSalesTables } from './0003-sales';
 import { createInvoiceTables } from './0004-invoices';
 import { createAlertTables } from './0005-alerts';
 import { createLedgerTables } from './0006-ledger';
@@ -11,6 +12,7 @@ import { createFileLayoutTables } from './0008-file-layouts';
 export const schemaChanges: Record<string, SchemaChange> = {
   '0001-accounts': createAccountTables,
   '0002-imports': createImportTables,
+  '0003-sales': createSalesTables,
   '0004-invoices': createInvoiceTables,
   '0005-alerts': createAlertTables,
   '0006-ledger': createLedgerTables,

@@ -41,6 +41,8 @@ export interface AccountTables {
     code_key: string;
     label: string;
     active: Flag;
+    /** Stands for it in its company's sales. Null until its first sale, so a terminal with a key is in use. */
+    sales_key: number | null;
   };
   memberships: {
     id: string;

@@ -1,0 +1,126 @@
+import {
+  groupBy,
+  toMoney,
+  type DateRange,
+  type ImportFindings,
+  type ImportProblem,
+  type ImportTally,
+} from '@ffm/models';
+import { raiseImportFinished } from '../alerts/raise';
+import { Fault, shorten } from '../files/problems';
+import type { SaleInFile, SalesFile } from '../files/readings';
+import { readSalesUpload } from '../files/sales-upload';
+import { ApiError } from '../http/api-error';
+import type { Importer } from '../imports/importer';
+import { sumOf } from './exact';
+import { distinct } from './maps';
+import { judge, loadComparison, type Outcome, type Verdict } from './store/compare';
+import { storeSales } from './store/store-sales';
+import { withdrawalEffect, withdrawBatch } from './store/withdraw';
+
+interface SalesPayload {
+  files: SalesFile[];
+  /** As the reader counted them. */
+  rowsFailed: number;
+  rowsIgnored: number;
+}
+
+type FileVerdict = Verdict<SaleInFile>;
+
+export const salesImporter: Importer<SalesPayload> = {
+  async inspect(db, scope, upload) {
+    const { files, errors, warnings, tables, rowsFailed, rowsIgnored } = await readSalesUpload(db, scope, upload);
+    const payload = { files, rowsFailed, rowsIgnored };
+    const comparison = await loadComparison(db, scope, files);
+    const verdicts = judge(comparison, false);
+    const cancelled = verdicts.flatMap((verdict) => verdict.cancelled ?? []);
+    const mayKeepMore = verdicts.some(
+      ({ outcome, sale }) => outcome === 'held_back' || (outcome === 'duplicate' && sale.externalId === null),
+    );
+    return {
+      tally: tallyOf(verdicts, payload),
+      findings: {
+        errors: withConflicts(errors, files, verdicts),
+        warnings,
+        tables,
+        keepable: keepableOf(verdicts, mayKeepMore ? judge(comparison, true) : verdicts),
+        cancels: { sales: cancelled.length, total: toMoney(totalIn(cancelled)) },
+      },
+      companyIds: distinct(verdicts, ({ sale }) => sale.companyId),
+      payload,
+    };
+  },
+
+  async commit(writing, scope, { batchId, fileName, payload, keepDuplicates }) {
+    const verdicts = await storeSales(writing, scope, {
+      offers: payload.files,
+      batch: { id: batchId, keepDuplicates },
+    });
+    const changes = having(verdicts, 'added', 'cancels');
+    if (changes.length === 0) throw new ApiError('nothing_to_import');
+
+    const tally = tallyOf(verdicts, payload);
+    const figures = [...groupBy(changes, ({ sale }) => sale.companyId)].map(([companyId, ofCompany]) => {
+      const added = having(ofCompany, 'added');
+      return { companyId, count: added.length, total: totalIn(added) };
+    });
+    await raiseImportFinished(writing, scope, { kind: 'sales', batchId, fileName, period: tally.period, figures });
+    return tally;
+  },
+
+  undoEffect: withdrawalEffect,
+  undo: withdrawBatch,
+};
+
+function having(verdicts: FileVerdict[], ...outcomes: Outcome[]): FileVerdict[] {
+  return verdicts.filter(({ outcome }) => outcomes.includes(outcome));
+}
+
+function rowsIn(verdicts: FileVerdict[]): number {
+  return sumOf(verdicts, ({ sale }) => sale.lines.length);
+}
+
+function totalIn(sales: { total: number }[]): number {
+  return sumOf(sales, ({ total }) => total);
+}
+
+function periodOf(verdicts: FileVerdict[]): DateRange | null {
+  const dates = distinct(verdicts, ({ sale }) => sale.date).sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  return from && to ? { from, to } : null;
+}
+
+function tallyOf(verdicts: FileVerdict[], { rowsFailed, rowsIgnored }: SalesPayload): ImportTally {
+  const added = having(verdicts, 'added');
+  return {
+    rowsOk: rowsIn(added),
+    rowsFailed: rowsFailed + rowsIn(having(verdicts, 'conflict')),
+    rowsDuplicate: rowsIn(having(verdicts, 'duplicate', 'held_back')),
+    rowsIgnored: rowsIgnored + rowsIn(having(verdicts, 'void')),
+    total: toMoney(totalIn(added)),
+    period: periodOf(verdicts),
+  };
+}
+
+function keepableOf(verdicts: FileVerdict[], ifKept: FileVerdict[]): ImportFindings['keepable'] {
+  const gained = ifKept.filter(({ outcome }, index) => outcome === 'added' && verdicts[index]?.outcome !== 'added');
+  return { rows: rowsIn(gained), heldBack: rowsIn(having(verdicts, 'held_back')), total: toMoney(totalIn(gained)) };
+}
+
+/** The reader's errors and the conflicts with stored sales, in file and line order. */
+function withConflicts(errors: ImportProblem[], files: SalesFile[], verdicts: FileVerdict[]): ImportProblem[] {
+  const conflicts = groupBy(having(verdicts, 'conflict'), ({ offer }) => offer);
+  if (conflicts.size === 0) return errors;
+  const conflictErrors = files.flatMap((file) =>
+    (conflicts.get(file) ?? []).flatMap(({ sale, storedTotal = 0 }) => {
+      const fault = new Fault('row_sale_conflict', {
+        value: shorten(sale.externalId ?? ''),
+        stored: toMoney(storedTotal),
+      });
+      return sale.lines.map((line) => fault.at(file.name, line));
+    }),
+  );
+  return [...groupBy([...errors, ...conflictErrors], ({ file }) => file).values()].flatMap((ofFile) =>
+    ofFile.sort((a, b) => (a.line ?? 0) - (b.line ?? 0)),
+  );
+}

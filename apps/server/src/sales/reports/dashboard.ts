@@ -1,0 +1,112 @@
+import { groupBy, toMoney, type Dashboard, type RankedCompany, type TypeCard } from '@ffm/models';
+import type { Db } from '../../database/schema';
+import type { Filter } from '../../http/scope';
+import { localTimeOf, type Timestamp } from '../../local-time';
+import { DailySales, emptyTally, type Tally } from '../rollups/daily-sales';
+import { SECONDS_IN_HOUR } from '../rollups/layout';
+import { baselineOf, counterpartOf, cutOf, earlierOf } from './baseline';
+import { chartOf } from './chart';
+import { loadCompanies, type ReportedCompany } from './companies';
+import { addTallies, averageTicketOf, deltaOf, figuresOf, highestFirst, shareOf } from './figures';
+import { loadSide } from './side';
+import { targetProgress, targetRanges } from './targets';
+import { hasAnySale, unitsOf } from './units';
+
+/** A company's sales in the whole range, and on both sides up to the cut. */
+interface CompanySales extends Tally {
+  company: ReportedCompany;
+  hasReported: boolean;
+  current: Tally;
+  previous: Tally;
+}
+
+export async function dashboardReport(db: Db, filter: Filter, at: Timestamp): Promise<Dashboard> {
+  const { date, secondOfDay } = localTimeOf(at, filter.timeZone);
+  const now = { date, hour: Math.floor(secondOfDay / SECONDS_IN_HOUR) };
+  const baseline = baselineOf(filter);
+  const ofTargets = targetRanges(earlierOf(filter.to, now.date));
+  const sales = await DailySales.load(db, filter.companyIds, [filter, baseline, ofTargets.month]);
+
+  const cut = cutOf(filter, baseline, now, () => sales.sum(filter).untimed + sales.sum(baseline).untimed > 0);
+  const baselineCut = cut && { ...cut, date: counterpartOf(cut.date, filter, baseline) };
+  const currentSide = await loadSide(db, filter, sales, filter, cut);
+  const baselineSide = await loadSide(db, filter, sales, baseline, baselineCut);
+
+  const companies = await loadCompanies(db, filter);
+  const inRange = sales.byCompany(filter);
+  const entries = companies.map((company): CompanySales => {
+    const { total, tickets, records } = inRange.get(company.id) ?? emptyTally();
+    const current = currentSide.compared.get(company.id) ?? emptyTally();
+    const previous = baselineSide.compared.get(company.id) ?? emptyTally();
+    return { company, total, tickets, hasReported: records > 0, current, previous };
+  });
+  const reported = entries.filter((entry) => entry.hasReported);
+  const reportedIds = new Set(reported.map(({ company }) => company.id));
+  const whole = addTallies(entries);
+  const { current, previous } = comparedOver(entries);
+
+  return {
+    ...figuresOf(whole),
+    hasSales: reported.length > 0 || (await hasAnySale(db, filter)),
+    baseline: {
+      ...baseline,
+      cut,
+      comparable: cut === null || cut.date >= filter.from,
+      current: figuresOf(current),
+      previous: figuresOf(previous),
+    },
+    changes: {
+      total: changeOf(previous.total, current.total),
+      tickets: changeOf(previous.tickets, current.tickets),
+      averageTicket: changeOf(averageTicketOf(previous), averageTicketOf(current)),
+    },
+    chart: chartOf(sales, currentSide, baselineSide, now),
+    types: typeCards(
+      entries.filter((entry) => entry.company.active || entry.hasReported || entry.previous.total !== 0),
+      whole,
+    ),
+    units: await unitsOf(db, filter, companies, (id) => reportedIds.has(id)),
+    ranking: reported.sort(highestFirst).map((entry) => rank(entry, whole)),
+    targets: await targetProgress(db, companies, sales, ofTargets),
+  };
+}
+
+/** Against a negative baseline a rise would read as a fall, so there is none. */
+function changeOf(before: number | null, after: number | null): number | null {
+  return before === null || after === null || before < 0 ? null : deltaOf(before, after);
+}
+
+function comparedOver(entries: CompanySales[]): { current: Tally; previous: Tally } {
+  return {
+    current: addTallies(entries.map(({ current }) => current)),
+    previous: addTallies(entries.map(({ previous }) => previous)),
+  };
+}
+
+function typeCards(entries: CompanySales[], whole: Tally): TypeCard[] {
+  return [...groupBy(entries, ({ company }) => company.type)]
+    .map(([establishmentType, ofType]) => ({
+      establishmentType,
+      companyCount: ofType.length,
+      ...addTallies(ofType),
+      ...comparedOver(ofType),
+    }))
+    .sort(highestFirst)
+    .map(({ total, current, previous, ...card }) => ({
+      ...card,
+      total: toMoney(total),
+      share: shareOf(total, whole.total),
+      change: changeOf(previous.total, current.total),
+    }));
+}
+
+function rank({ company, total, tickets, current, previous }: CompanySales, whole: Tally): RankedCompany {
+  return {
+    companyId: company.id,
+    name: company.name,
+    total: toMoney(total),
+    tickets,
+    share: shareOf(total, whole.total),
+    change: changeOf(previous.total, current.total),
+  };
+}

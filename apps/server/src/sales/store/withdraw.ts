@@ -1,0 +1,84 @@
+import type { UndoEffect } from '@ffm/models';
+import type { Db } from '../../database/schema';
+import type { CompanyScope } from '../../http/scope';
+import type { Writing } from '../../workers/tasks';
+import { announceSalesChange } from './announce';
+import { bySale, countedClaim, factsOf, loadClaims, onDay, type StoredClaim } from './claims';
+import { SalesDay, saveDays } from './days';
+
+/** What counts of one sale with a batch's claims, and without them. */
+interface Withdrawal {
+  before?: StoredClaim;
+  after?: StoredClaim;
+  claims: number;
+}
+
+async function loadSupply(
+  db: Db,
+  { networkId }: CompanyScope,
+  batchId: string,
+): Promise<{ suppliers: number[]; days: SalesDay[] }> {
+  const rows = await db
+    .selectFrom('sales_suppliers')
+    .select(['key', 'day_keys'])
+    .where('batch_id', '=', batchId)
+    .execute();
+  const dayKeys = rows.flatMap((row) => JSON.parse(row.day_keys) as number[]);
+  const days = await db
+    .selectFrom('sales_days')
+    .selectAll()
+    .where('network_id', '=', networkId)
+    .where('key', 'in', dayKeys)
+    .execute();
+  return { suppliers: rows.map(({ key }) => key), days: days.map((row) => new SalesDay(row)) };
+}
+
+async function withdrawalsOn(db: Db, networkId: string, day: SalesDay, suppliers: number[]): Promise<Withdrawal[]> {
+  const supplied = db
+    .selectFrom('sales')
+    .select('identity')
+    .where('network_id', '=', networkId)
+    .where(onDay(day.key))
+    .where('supplier', 'in', suppliers);
+  const stored = await loadClaims(db, networkId, (where) => where('sales.identity', 'in', supplied));
+  return bySale(stored).flatMap((claims) => {
+    const others = claims.filter((claim) => !suppliers.includes(claim.supplier));
+    const own = claims.length - others.length;
+    return own === 0 ? [] : { before: countedClaim(claims), after: countedClaim(others), claims: own };
+  });
+}
+
+export async function withdrawalEffect(db: Db, scope: CompanyScope, batchId: string): Promise<UndoEffect> {
+  const { suppliers, days } = await loadSupply(db, scope, batchId);
+  const effect = { removed: 0, kept: 0 };
+  for (const day of days) {
+    for (const { before, after } of await withdrawalsOn(db, scope.networkId, day, suppliers)) {
+      if (before) effect[after ? 'kept' : 'removed']++;
+    }
+  }
+  return effect;
+}
+
+/** Takes back all that a batch said. Its sales go or pass to their next supplier, and what it cancelled comes back. */
+export async function withdrawBatch(writing: Writing, scope: CompanyScope, batchId: string): Promise<void> {
+  const { tx } = writing;
+  const { networkId } = scope;
+  const { suppliers, days } = await loadSupply(tx, scope, batchId);
+  for (const day of days) {
+    for (const { before, after, claims } of await withdrawalsOn(tx, networkId, day, suppliers)) {
+      day.claims -= claims;
+      if (before === after) continue;
+      if (before) day.count(before.source, factsOf(before), -1);
+      if (after) day.count(after.source, factsOf(after), 1);
+    }
+    await tx
+      .deleteFrom('sales')
+      .where('network_id', '=', networkId)
+      .where(onDay(day.key))
+      .where('supplier', 'in', suppliers)
+      .execute();
+  }
+  await tx.deleteFrom('sales_suppliers').where('batch_id', '=', batchId).execute();
+  await saveDays(writing, networkId, days);
+  await announceSalesChange(writing, scope, days);
+}
