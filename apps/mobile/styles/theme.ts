@@ -53,6 +53,9 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
+/** A scanner needs black on white in both palettes. */
+export const barcodeColors = { bar: '#000000', ground: '#FFFFFF' } as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const typeSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const radius = { xs: 4, sm: 8, md: 12, lg: 16, round: 999 } as const;
@@ -68,7 +71,7 @@ export const elevation = {
 export const TOUCH_SIZE = 44;
 
 /** How wide content may grow on a tablet or a desktop. */
-export const contentWidth = { form: 560, reading: 800, wide: 1200 } as const;
+export const contentWidth = { form: 560, reading: 800, wide: 1200, sheet: 1400 } as const;
 export type ContentWidth = keyof typeof contentWidth;
 
 const WIDE_SCREEN = 768;

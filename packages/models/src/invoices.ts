@@ -118,6 +118,8 @@ export const invoiceDetailSchema = invoiceListItemSchema.extend({
 });
 export type InvoiceDetail = z.infer<typeof invoiceDetailSchema>;
 
+export const MAX_INVOICE_SEARCH = 120;
+
 export const invoiceEndpoints = {
   list: endpoint({
     method: 'GET',
@@ -126,7 +128,7 @@ export const invoiceEndpoints = {
     access: 'read',
     query: filterSchema.safeExtend({
       ...pageQueryFields,
-      search: z.string().max(120, 'too_long').optional().describe('Issuer, CNPJ, number or access key.'),
+      search: z.string().max(MAX_INVOICE_SEARCH, 'too_long').optional().describe('Issuer, CNPJ, number or access key.'),
       status: invoiceStatusSchema.optional(),
     }),
     response: invoicePageSchema,

@@ -7,14 +7,20 @@ import { useFormat } from '@/hooks/core/useFormat';
 export const SMALLEST_CHANGE = 0.0005;
 
 /** A rise or a fall. Null, a change from nothing, reads "new". */
-export function ChangePill({ change }: { change: number | null }): ReactElement {
+export function ChangePill({
+  change,
+  riseIsBad = false,
+}: {
+  change: number | null;
+  riseIsBad?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   if (change === null) return <StatusPill tone="info" label={t('common.new')} />;
   if (Math.abs(change) < SMALLEST_CHANGE) return <StatusPill label={format.change(change)} />;
   return (
     <StatusPill
-      tone={change > 0 ? 'success' : 'danger'}
+      tone={(riseIsBad ? change < 0 : change > 0) ? 'success' : 'danger'}
       icon={change > 0 ? 'arrow-up' : 'arrow-down'}
       label={format.change(change)}
     />

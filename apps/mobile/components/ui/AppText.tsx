@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { fonts, typeSize, usePalette, type Palette, type Tone } from '@/styles/theme';
 
+export const LARGEST_FONT_SCALE = 1.6;
+
 export type InkColor = 'text' | 'soft' | 'primary' | 'onPrimary' | Tone;
 
 export function inkOf(palette: Palette, color: InkColor): string {
@@ -34,7 +36,7 @@ export function AppText({
   const ink = inkOf(usePalette(), color);
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={LARGEST_FONT_SCALE}
       {...props}
       style={[
         variants[variant],

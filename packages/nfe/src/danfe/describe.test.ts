@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { documentOf } from '../../test/documents';
-import { describeDanfe, itemColumns, writeDecimal } from './index';
+import { describeDanfe, itemColumns } from './index';
+import { writeDecimal } from './notation';
 
 const danfeOf = (name, edit?) => describeDanfe(documentOf(name, edit));
 const itemsOf = (danfe) => danfe.blocks.find((block) => block.kind === 'items').items;

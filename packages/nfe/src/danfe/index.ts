@@ -2,7 +2,7 @@
 export { encodeAccessKey, type Barcode } from './barcode';
 export { describeDanfe } from './describe';
 export { columnWidths, itemColumns, type DanfeColumn } from './items';
-export { writeDate, writeDateAndClock, writeDecimal, writeInvoiceNumber, writeTaxId } from './notation';
+export { joinPresent, trimDecimal, writeClock } from './notation';
 export { printableDanfe } from './print/html';
 export { PAPER } from './print/rows';
 export type * from './types';

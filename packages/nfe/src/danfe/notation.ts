@@ -3,13 +3,17 @@ import { maskCnpj } from '@ffm/models';
 // Brazilian notation, done on the text itself: no amount passes through a float and no time through a zone.
 // What is not in the expected form is shown as it was written.
 
-/** "1234.5000" is "1.234,50". Zeros past `leastDecimals` are dropped, and no other digit ever is. */
-export function writeDecimal(decimal: string | null | undefined, leastDecimals = 2): string {
-  const match = /^(-?)(\d+)(?:\.(\d*))?$/.exec(decimal ?? '');
-  if (!match) return decimal ?? '';
-  const [, sign = '', whole = '', fraction = ''] = match;
+/** "12.5000" is "12.50". Zeros past `leastDecimals` are dropped, and no other digit ever is. */
+export function trimDecimal(decimal: string, leastDecimals = 2): string {
+  const [whole = '', fraction = ''] = decimal.split('.');
   const decimals = (/^\d*[1-9]/.exec(fraction)?.[0] ?? '').padEnd(leastDecimals, '0');
-  return sign + groupThousands(whole) + (decimals && `,${decimals}`);
+  return joinPresent([whole, decimals], '.');
+}
+
+/** "1234.5000" is "1.234,50". */
+export function writeDecimal(decimal: string | null | undefined, leastDecimals = 2): string {
+  if (!decimal || !/^-?\d+(\.\d*)?$/.test(decimal)) return decimal ?? '';
+  return trimDecimal(decimal, leastDecimals).replace('.', ',').replace(/\d+/, groupThousands);
 }
 
 function groupThousands(digits: string): string {

@@ -1,0 +1,60 @@
+import type { InvoiceStatus } from '@ffm/models';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppButton } from '@/components/buttons/AppButton';
+import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { InvoiceSearch } from '@/components/invoices/InvoiceSearch';
+import { InvoiceTotals } from '@/components/invoices/InvoiceTotals';
+import { ListScreen } from '@/components/layout/ListScreen';
+import { EmptyState } from '@/components/ui/States';
+import { useCan } from '@/hooks/core/useAccess';
+import { useCompanyChoices } from '@/hooks/core/useCompanies';
+import { useSettled } from '@/hooks/core/useSettled';
+import { useInvoiceList } from '@/hooks/invoices/useInvoices';
+
+function openImports(): void {
+  router.push('/imports?kind=invoice');
+}
+
+export default function InvoicesTab(): ReactElement {
+  const { t } = useTranslation();
+  const canImport = useCan('import');
+  const { nameOf } = useCompanyChoices();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<InvoiceStatus>();
+  const settledSearch = useSettled(search);
+  const query = useInvoiceList(settledSearch, status);
+
+  function showAll(): void {
+    setSearch('');
+    setStatus(undefined);
+  }
+
+  const empty =
+    settledSearch.trim() || status ? (
+      <EmptyState icon="search" title={t('invoices.empty.noMatch')} text={t('invoices.empty.noMatchText')}>
+        <AppButton variant="outline" label={t('invoices.empty.clear')} onPress={showAll} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="document-text-outline"
+        title={t('invoices.empty.title')}
+        text={t(canImport ? 'invoices.empty.importer' : 'invoices.empty.reader')}
+      />
+    );
+
+  return (
+    <ListScreen
+      title={t('invoices.title')}
+      query={query}
+      toolbar={<InvoiceSearch search={search} onSearch={setSearch} status={status} onStatus={setStatus} />}
+      header={({ summary }) => summary && summary.count > 0 && <InvoiceTotals summary={summary} />}
+      items={({ items }) => items}
+      keyOf={({ id }) => id}
+      renderItem={(invoice) => <InvoiceCard invoice={invoice} companyName={nameOf(invoice.companyId)} />}
+      empty={empty}
+      add={canImport && { label: t('invoices.import'), icon: 'cloud-upload-outline', onPress: openImports }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { InvoiceDetail } from '@ffm/models';
+import { joinPresent } from '@ffm/nfe/danfe';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Pile, Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { Tappable } from '@/components/ui/Tappable';
+import { useCompanyChoices } from '@/hooks/core/useCompanies';
+import { useFormat } from '@/hooks/core/useFormat';
+import { InvoiceAmount } from './InvoiceCard';
+import { InvoicePills } from './InvoicePills';
+import { countPriceRises } from './PriceCheck';
+
+interface Props {
+  invoice: InvoiceDetail;
+  onShowPrices: () => void;
+}
+
+/** The total and status at a glance, then what a reader must know and the sheet may not say. */
+export function InvoiceOverview({ invoice, onShowPrices }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { nameOf } = useCompanyChoices();
+  const correction = invoice.timeline.find(({ kind, standing }) => kind === 'correction' && standing);
+  const rises = countPriceRises(invoice);
+  return (
+    <Pile gap="sm">
+      <Row wrap align="flex-start" justify="space-between">
+        <InvoiceAmount invoice={invoice} large />
+        <InvoicePills invoice={invoice} />
+      </Row>
+      <AppText variant="small" color="soft" style={styles.company}>
+        {joinPresent([format.date(invoice.issueDate), nameOf(invoice.companyId)], ' · ')}
+      </AppText>
+      {correction && (
+        <Notice icon="create-outline" text={t('invoices.correctionNotice', { text: correction.text ?? '' })} />
+      )}
+      {invoice.warnings.map(({ code, values: { stated, computed } }) => (
+        <Notice
+          key={code}
+          tone="warning"
+          text={t(`invoices.warnings.${code}`, { stated: format.money(stated), computed: format.money(computed) })}
+        />
+      ))}
+      {rises > 0 && (
+        <Tappable onPress={onShowPrices}>
+          <Notice
+            tone="warning"
+            icon="trending-up"
+            text={t('invoices.priceRises', { count: rises, number: format.number(rises) })}
+          />
+        </Tappable>
+      )}
+    </Pile>
+  );
+}
+
+const styles = StyleSheet.create({
+  company: { marginTop: -6 },
+});
