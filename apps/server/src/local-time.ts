@@ -9,8 +9,8 @@ export interface LocalTime {
   secondOfDay: number;
 }
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
 // Offsets change only on the quarter hour, and asking Intl for one is slow.
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 

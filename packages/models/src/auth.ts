@@ -4,6 +4,7 @@ import { idSchema, instantSchema, lineSchema, localeSchema } from './fields';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
+export const RESET_MINUTES = 60;
 
 export const emailSchema = z
   .string('required')

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { cnpjSchema } from './cnpj';
 import { endpoint } from './endpoint';
 import { establishmentTypeSchema, idParamsSchema, idSchema, lineSchema, listOf } from './fields';
+import { foldText } from './text';
 
 export const companySchema = z.object({
   id: idSchema,
@@ -17,6 +18,11 @@ export type Company = z.infer<typeof companySchema>;
 /** The name that screens and alerts call a company by. */
 export function companyNameOf(company: Pick<Company, 'legalName' | 'tradeName'>): string {
   return company.tradeName ?? company.legalName;
+}
+
+/** Whether typed text is the company's legal or trade name, blind to case and accents. */
+export function isNameOf(company: Pick<Company, 'legalName' | 'tradeName'>, typed: string): boolean {
+  return [company.legalName, companyNameOf(company)].map(foldText).includes(foldText(typed));
 }
 
 export const companyFieldsSchema = z.object({

@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { OperatorError, readSettings, type Settings } from '../settings';
 import { backup, move, restore, verify } from './maintenance';
+import { printResetLink } from './reset-password';
 import { packagedBuild, serve } from './serve';
 
 const settings = (): Settings => readSettings(process.env);
@@ -34,6 +35,11 @@ program
   .command('move-to-postgres')
   .description('copy the SQLite database in DATA_DIR to the empty one at DATABASE_URL, and verify it')
   .action(() => move(settings()));
+
+program
+  .command('reset-password <email>')
+  .description("print a link with which the account's owner chooses a new password")
+  .action((email: string) => printResetLink(settings(), email));
 
 try {
   await program.parseAsync();

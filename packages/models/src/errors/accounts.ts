@@ -16,6 +16,7 @@ export const accountErrors = {
   terminal_code_fixed: [409, 'The code of a terminal with sales cannot change'],
   already_member: [409, 'This address is already a member of the network'],
   last_admin: [409, 'A network needs an administrator. Make another member one first'],
+  deletion_open: [409, 'Your account is waiting to be deleted. Cancel that request first'],
   invite_invalid: [404, 'This invite has expired, was withdrawn or was already used'],
   invite_for_another: [403, 'This invite is for another email address'],
 } as const;

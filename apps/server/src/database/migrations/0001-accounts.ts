@@ -7,6 +7,7 @@ export async function createAccountTables({ db, table, text, integer }: SchemaKi
     .addColumn('display_name', text, required)
     .addColumn('password_hash', text, required)
     .addColumn('locale', text, required)
+    .addColumn('biometric_enabled', integer, (column) => column.notNull().defaultTo(0))
     .addColumn('created_at', integer, required)
     .execute();
 
@@ -22,8 +23,35 @@ export async function createAccountTables({ db, table, text, integer }: SchemaKi
     .addColumn('session_id', text, ownedBy('sessions'))
     .addColumn('kind', text, required)
     .addColumn('expires_at', integer, required)
+    .addColumn('parent_hash', text)
+    .addColumn('retired_at', integer)
     .execute();
   await db.schema.createIndex('session_tokens_by_session').on('session_tokens').column('session_id').execute();
+
+  await table('password_resets')
+    .addColumn('user_id', text, (column) => ownedBy('users')(column).primaryKey())
+    .addColumn('hash', text, (column) => column.notNull().unique())
+    .addColumn('expires_at', integer, required)
+    .execute();
+
+  await table('auth_attempts')
+    .addColumn('id', text, primaryKey)
+    .addColumn('kind', text, required)
+    .addColumn('email_hash', text, required)
+    .addColumn('address_hash', text, required)
+    .addColumn('expires_at', integer, required)
+    .execute();
+  for (const column of ['email_hash', 'address_hash']) {
+    await db.schema.createIndex(`auth_attempts_by_${column}`).on('auth_attempts').column(column).execute();
+  }
+
+  await table('deletion_requests')
+    .addColumn('id', text, primaryKey)
+    .addColumn('user_id', text, (column) => author(column).unique())
+    .addColumn('status', text, required)
+    .addColumn('requested_at', integer, required)
+    .addColumn('due_at', integer, required)
+    .execute();
 
   await table('networks')
     .addColumn('id', text, primaryKey)
@@ -65,6 +93,9 @@ export async function createAccountTables({ db, table, text, integer }: SchemaKi
     .addColumn('role', text, required)
     .addColumn('all_companies', integer, required)
     .addColumn('status', text, required)
+    .addColumn('invited_by', text, author)
+    .addColumn('invite_hash', text, (column) => column.unique())
+    .addColumn('invite_expires_at', integer)
     .addColumn('created_at', integer, required)
     .addUniqueConstraint('memberships_by_user', ['user_id', 'network_id'])
     .execute();

@@ -1,4 +1,5 @@
 import type { EstablishmentType, Locale, Role } from '@ffm/models';
+import type { Generated } from 'kysely';
 import type { Timestamp } from '../../local-time';
 import type { Flag } from '../columns';
 
@@ -9,11 +10,37 @@ export interface AccountTables {
     display_name: string;
     password_hash: string;
     locale: Locale;
+    biometric_enabled: Generated<Flag>;
     created_at: Timestamp;
   };
   /** One sign-in on one device. Deleting it ends all of its tokens. */
   sessions: { id: string; user_id: string; created_at: Timestamp };
-  session_tokens: { hash: string; session_id: string; kind: 'access' | 'refresh' | 'inbox'; expires_at: Timestamp };
+  session_tokens: {
+    hash: string;
+    session_id: string;
+    kind: 'access' | 'refresh' | 'inbox';
+    expires_at: Timestamp;
+    /** The refresh token that was traded for this one. */
+    parent_hash: string | null;
+    /** When the client showed that it had moved on from this refresh token. */
+    retired_at: Timestamp | null;
+  };
+  password_resets: { user_id: string; hash: string; expires_at: Timestamp };
+  auth_attempts: {
+    id: string;
+    kind: 'password' | 'reset';
+    email_hash: string;
+    address_hash: string;
+    expires_at: Timestamp;
+  };
+  /** A request loses its user when it is carried out, so one that has a user is open. */
+  deletion_requests: {
+    id: string;
+    user_id: string | null;
+    status: 'open' | 'done';
+    requested_at: Timestamp;
+    due_at: Timestamp;
+  };
   networks: {
     id: string;
     name: string;
@@ -54,6 +81,9 @@ export interface AccountTables {
     /** A choice of its own, so that an emptied list of companies never comes to mean all of them. */
     all_companies: Flag;
     status: 'pending' | 'active' | 'revoked';
+    invited_by: string | null;
+    invite_hash: string | null;
+    invite_expires_at: Timestamp | null;
     created_at: Timestamp;
   };
   membership_companies: { network_id: string; membership_id: string; company_id: string };
