@@ -10,6 +10,7 @@ import { appliedChanges } from '../database/versions';
 import { verifyDeliveryTotals } from '../delivery/totals';
 import { verifyInvoiceTotals } from '../invoices/totals';
 import { verifyLedgerTotals } from '../ledger/totals';
+import { findRollupMismatches } from '../sales/verify';
 import { OperatorError, type Settings } from '../settings';
 
 const MAX_FINDINGS_SHOWN = 20;
@@ -30,6 +31,7 @@ async function findFaults(engine: Engine): Promise<string[]> {
     ...(await verifyDeliveryTotals(db)),
     ...(await verifyInvoiceTotals(db)),
     ...(await verifyLedgerTotals(db)),
+    ...(await findRollupMismatches(db)),
   ]);
   return [...damage, ...rollups];
 }

@@ -13,6 +13,7 @@ import { readSalesUpload } from '../files/sales-upload';
 import { ApiError } from '../http/api-error';
 import type { Importer } from '../imports/importer';
 import { sumOf } from './exact';
+import { redateLateCancellations } from './late-cancellations';
 import { distinct } from './maps';
 import { judge, loadComparison, type Outcome, type Verdict } from './store/compare';
 import { storeSales } from './store/store-sales';
@@ -30,6 +31,7 @@ type FileVerdict = Verdict<SaleInFile>;
 export const salesImporter: Importer<SalesPayload> = {
   async inspect(db, scope, upload) {
     const { files, errors, warnings, tables, rowsFailed, rowsIgnored } = await readSalesUpload(db, scope, upload);
+    await redateLateCancellations(db, scope, files);
     const payload = { files, rowsFailed, rowsIgnored };
     const comparison = await loadComparison(db, scope, files);
     const verdicts = judge(comparison, false);

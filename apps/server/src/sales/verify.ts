@@ -5,24 +5,13 @@ import { loadRollups, rowsAfter } from './rollups/update';
 import { countedClaims, factsOf, loadClaims, onDay } from './store/claims';
 import { SalesDay, type DayRow } from './store/days';
 
-export interface RollupMismatch {
-  networkId: string;
-  /** Null where the fault is the network's. */
-  companyId: string | null;
-  /** Which stored figure differs from the raw sales. */
-  what: string;
-}
-
 const DAY_FIGURES = ['claims', 'records', 'last_second', 'sources', 'source_count'] as const;
 const DAYS_OF_MONTH = Array.from({ length: 32 }, (_, day) => day);
 
 /** Recomputes every rollup from the raw sales, a company's month at a time. Give it one snapshot of the database. */
-export async function findRollupMismatches(db: Db): Promise<RollupMismatch[]> {
-  const mismatches: RollupMismatch[] = [];
-  for (const { id: companyId, network_id: networkId } of await db
-    .selectFrom('companies')
-    .select(['id', 'network_id'])
-    .execute()) {
+export async function findRollupMismatches(db: Db): Promise<string[]> {
+  const mismatches: string[] = [];
+  for (const { id: companyId } of await db.selectFrom('companies').select('id').execute()) {
     const days = await db
       .selectFrom('sales_days')
       .selectAll()
@@ -38,7 +27,7 @@ export async function findRollupMismatches(db: Db): Promise<RollupMismatch[]> {
       .execute();
     for (const month of new Set([...daysByMonth.keys(), ...stored.map(({ period }) => monthPeriod(period))])) {
       for (const what of await faultsInMonth(db, companyId, month, daysByMonth.get(month) ?? [])) {
-        mismatches.push({ networkId, companyId, what });
+        mismatches.push(`Company ${companyId}: ${what} differs from its sales`);
       }
     }
   }
@@ -84,7 +73,7 @@ async function faultsInMonth(db: Db, companyId: string, month: Period, storedDay
 }
 
 /** Raw rows that belong to no day would be in no report. */
-async function findStraySales(db: Db): Promise<RollupMismatch[]> {
+async function findStraySales(db: Db): Promise<string[]> {
   const raw = await db
     .selectFrom('sales')
     .select(({ fn }) => ['network_id', fn.countAll<number>().as('rows')])
@@ -98,5 +87,5 @@ async function findStraySales(db: Db): Promise<RollupMismatch[]> {
   const expected = new Map(onDays.map((row) => [row.network_id, row.rows]));
   return raw
     .filter((row) => row.rows !== expected.get(row.network_id))
-    .map((row) => ({ networkId: row.network_id, companyId: null, what: 'the number of stored sales' }));
+    .map((row) => `Network ${row.network_id}: some sales belong to no day`);
 }
