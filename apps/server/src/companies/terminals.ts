@@ -4,10 +4,10 @@ import { ApiError, orNotFound } from '../http/api-error';
 import type { CompanyScope } from '../http/scope';
 import { newId } from '../ids';
 import { byName } from '../text-order';
+import { terminalHasSales } from '../sales/terminal-use';
 import { defineWrite, type Writing } from '../workers/tasks';
 import { requireActiveCompany } from './active-company';
 import { announceCompany, readCompany, type CompanyTarget } from './companies';
-import { terminalHasSales } from './usage';
 
 interface TerminalTarget {
   scope: CompanyScope;

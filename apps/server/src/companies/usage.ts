@@ -10,15 +10,3 @@ export async function companyHasData(db: Db, networkId: string, companyId: strin
   }
   return false;
 }
-
-/** A terminal gets its key with its first sale, and keeps it after an undo, so the sales themselves are asked. */
-export async function terminalHasSales(db: Db, terminalId: string): Promise<boolean> {
-  const { network_id, sales_key } = await db
-    .selectFrom('terminals')
-    .select(['network_id', 'sales_key'])
-    .where('id', '=', terminalId)
-    .executeTakeFirstOrThrow();
-  if (sales_key === null) return false;
-  const sales = db.selectFrom('sales').select('terminal').where('network_id', '=', network_id);
-  return (await sales.where('terminal', '=', sales_key).limit(1).executeTakeFirst()) !== undefined;
-}

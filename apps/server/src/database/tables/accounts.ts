@@ -68,7 +68,7 @@ export interface AccountTables {
     code_key: string;
     label: string;
     active: Flag;
-    /** Stands for it in its company's sales. Null until its first sale, so a terminal with a key is in use. */
+    /** Stands for it in its company's sales. Null until its first sale. */
     sales_key: number | null;
   };
   memberships: {
