@@ -2,12 +2,18 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { idSchema } from './fields';
 import { filterSchema } from './filter';
-import { ledgerGroupSchema } from './ledger-accounts';
+import { accountSignSchema, ledgerGroupSchema } from './ledger-accounts';
 import { moneySchema } from './money';
 
 // Every total is credits minus debits.
 
-const pnlAccountSchema = z.object({ accountId: idSchema, code: z.string(), name: z.string(), total: moneySchema });
+const pnlAccountSchema = z.object({
+  accountId: idSchema,
+  code: z.string(),
+  name: z.string(),
+  sign: accountSignSchema,
+  total: moneySchema,
+});
 export type PnlAccount = z.infer<typeof pnlAccountSchema>;
 
 const pnlCategorySchema = z.object({ name: z.string(), total: moneySchema, accounts: z.array(pnlAccountSchema) });

@@ -98,13 +98,24 @@ export function DateField<Values extends FieldValues, Output>({
   return <DateBox {...texts} value={value ?? ''} onChange={onChange} error={error} />;
 }
 
+type SelectFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> &
+  Pick<SelectBoxProps<string>, 'options' | 'disabled'> & {
+    /** For a choice that suggests another field's value. */
+    onChosen?: (value: string) => void;
+  };
+
 export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
+  onChosen,
   ...box
-}: Bound<Values, Output> & Pick<SelectBoxProps<string>, 'options' | 'disabled'>): ReactElement {
+}: SelectFieldProps<Values, Output>): ReactElement {
   const { value, onChange, error } = useBoundField(control, name);
-  return <SelectBox {...box} value={value} onChange={onChange} error={error} />;
+  const choose = (chosen: string): void => {
+    onChange(chosen);
+    onChosen?.(chosen);
+  };
+  return <SelectBox {...box} value={value} onChange={choose} error={error} />;
 }
 
 /** One company that can take new data. */

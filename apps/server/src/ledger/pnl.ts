@@ -1,6 +1,7 @@
 import { ledgerGroupSchema, toMoney, type Centavos, type LedgerAccount, type Pnl, type PnlCategory } from '@ffm/models';
 import type { Db } from '../database/schema';
 import type { Filter } from '../http/scope';
+import { DailySales } from '../sales/rollups/daily-sales';
 import { readChart } from './chart';
 import { readAccountTotals } from './totals';
 
@@ -13,12 +14,18 @@ function totalOf(lines: Line[]): string {
 function categoriesOf(lines: Line[]): PnlCategory[] {
   return [...new Set(lines.map((line) => line.level2))].map((name) => {
     const members = lines.filter((line) => line.level2 === name);
-    const accounts = members.map(({ id, code, name, net }) => ({ accountId: id, code, name, total: toMoney(net) }));
+    const accounts = members.map(({ id, code, name, sign, net }) => ({
+      accountId: id,
+      code,
+      name,
+      sign,
+      total: toMoney(net),
+    }));
     return { name, total: totalOf(members), accounts };
   });
 }
 
-export async function readStatement(db: Db, filter: Filter): Promise<Omit<Pnl, 'recordedSales'>> {
+export async function readPnl(db: Db, filter: Filter): Promise<Pnl> {
   const chart = await readChart(db, filter);
   const totals = await readAccountTotals(
     db,
@@ -34,5 +41,6 @@ export async function readStatement(db: Db, filter: Filter): Promise<Omit<Pnl, '
     const members = lines.filter((line) => line.level1 === level1);
     return { level1, total: totalOf(members), categories: categoriesOf(members) };
   });
-  return { result: totalOf(lines), groups };
+  const sales = await DailySales.load(db, filter.companyIds, [filter]);
+  return { result: totalOf(lines), recordedSales: toMoney(sales.sum(filter).total), groups };
 }

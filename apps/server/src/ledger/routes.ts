@@ -1,10 +1,11 @@
-import { ledgerAccountEndpoints, transactionEndpoints } from '@ffm/models';
+import { ledgerAccountEndpoints, pnlEndpoints, transactionEndpoints } from '@ffm/models';
 import { route, type Route } from '../http/route';
 import { filterOf } from '../http/scope';
 import { newId } from '../ids';
 import { createAccount, readChart, removeAccount, updateAccount } from './chart';
 import { listTransactions, readTransaction } from './entries';
 import { removeEntry, saveEntry, updateEntry } from './manual-entries';
+import { readPnl } from './pnl';
 
 export const ledgerRoutes: Route[] = [
   route(ledgerAccountEndpoints.list, async ({ db, scope }) => ({ items: await readChart(db, scope) })),
@@ -13,6 +14,8 @@ export const ledgerRoutes: Route[] = [
     run(updateAccount, { scope, id: params.id, changes: body }),
   ),
   route(ledgerAccountEndpoints.remove, ({ run, scope, params }) => run(removeAccount, { scope, id: params.id })),
+
+  route(pnlEndpoints.get, ({ db, scope, query }) => readPnl(db, filterOf(scope, query))),
 
   route(transactionEndpoints.list, ({ db, scope, query }) => listTransactions(db, filterOf(scope, query), query)),
   route(transactionEndpoints.get, ({ db, scope, params }) => readTransaction(db, scope, params.id)),
