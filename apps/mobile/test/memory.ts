@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { closeOfflineCache } from '@/services/core/offlineCache';
 import { queryClient } from '@/services/core/queryClient';
 import { storeTokens } from '@/services/core/tokens';
 import { tokenVault } from '@/services/core/tokenVault';
@@ -10,6 +11,7 @@ import { useSession } from '@/stores/session';
 
 /** Loses what closing the app loses, and keeps what the device has stored. */
 export async function forgetMemory() {
+  closeOfflineCache();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   for (const store of [useConnection, useFilters, useOverlays, usePreferences, useSession] as any[]) {
     store.setState(store.getInitialState(), true);

@@ -29,6 +29,11 @@ export function isRefusal(error: unknown): error is ApiFailure {
   return error instanceof ApiFailure && error.status >= 400 && error.status < 500;
 }
 
+/** What was asked for is gone, or no longer the user's to see. */
+export function isDenial(error: unknown): boolean {
+  return isRefusal(error) && (error.status === 403 || error.status === 404);
+}
+
 /** Words a code of the API, of a zod rule or of an import problem, from any subject's `errors`. */
 export function describeCode(code: string, values: object = {}, fallback?: string): string {
   const key = `codes.${code}` as 'codes.invalid_value';

@@ -30,6 +30,9 @@ const conventions = {
 /** Stands where there is no figure, such as the average of no tickets. */
 export const NO_FIGURE = '—';
 
+/** Smaller changes are written as 0.0%. */
+export const SMALLEST_CHANGE = 0.0005;
+
 export interface Format {
   decimalMark: string;
   /** "1234.5678" as "1.234,5678", keeping every digit. */
@@ -49,6 +52,8 @@ export interface Format {
   /** A date in a dayjs pattern, such as "MMM" or "dddd". */
   datePattern: (date: LocalDate, pattern: string) => string;
   range: (range: DateRange) => string;
+  /** An hour of the day, as "09:00". */
+  hour: (hour: number) => string;
   time: (instant: Instant | number) => string;
   dateTime: (instant: Instant | number) => string;
   /** The time, with the date before it unless that is today. */
@@ -93,6 +98,7 @@ export function createFormat(locale: Locale, utcOffsetMinutes: number): Format {
     day,
     datePattern,
     time,
+    hour: (hour) => `${String(hour).padStart(2, '0')}:00`,
     number: (value) => trimmed(value.toFixed(3)),
     money: (amount) => {
       if (amount === null || amount === undefined) return NO_FIGURE;
@@ -105,7 +111,7 @@ export function createFormat(locale: Locale, utcOffsetMinutes: number): Format {
       const magnitude = [0, 1, 2].find((candidate) => Math.abs(tenthsAt(candidate)) < 10_000) ?? 3;
       return trimmed(fromScaled(tenthsAt(magnitude), 1)) + (rules.magnitudes[magnitude - 1] ?? '');
     },
-    change: (fraction) => `${fraction >= 0.0005 ? '+' : ''}${percent(fraction)}`,
+    change: (fraction) => `${fraction >= SMALLEST_CHANGE ? '+' : ''}${percent(fraction)}`,
     range: ({ from, to }) => {
       const write = isThisYear(from) && isThisYear(to) ? day : date;
       return from === to ? write(from) : `${write(from)} – ${write(to)}`;

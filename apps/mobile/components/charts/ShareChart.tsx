@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { AppText } from '@/components/ui/AppText';
 import { Pile, Row } from '@/components/ui/Flex';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useFormat } from '@/hooks/core/useFormat';
 import { radius, usePalette } from '@/styles/theme';
 
@@ -15,7 +16,7 @@ export interface Slice {
 
 const sumOf = (slices: Slice[]): number => slices.reduce((sum, { value }) => sum + toCentavos(value), 0);
 
-/** A ring of shares over the list of their amounts, which is its text equivalent. Give the largest first. */
+/** A pie of shares over a bar for each, with its amount written out. Give the largest first. */
 export function ShareChart({ slices }: { slices: Slice[] }): ReactElement {
   const { t } = useTranslation();
   const { series, surface } = usePalette();
@@ -29,6 +30,7 @@ export function ShareChart({ slices }: { slices: Slice[] }): ReactElement {
   const ring = shown
     .map(({ value }, index) => ({ value: toCentavos(value), color: series[index] }))
     .filter(({ value }) => value > 0);
+  const largest = Math.max(1, ...ring.map(({ value }) => value));
   return (
     <Pile>
       {ring.length > 0 && (
@@ -45,18 +47,21 @@ export function ShareChart({ slices }: { slices: Slice[] }): ReactElement {
         </View>
       )}
       {shown.map(({ label, value }, index) => (
-        <Row key={index} accessible>
-          <View style={[styles.key, { backgroundColor: series[index] }]} />
-          <AppText variant="small" grow>
-            {label}
-          </AppText>
-          <AppText variant="small" strong figures>
-            {format.money(value)}
-          </AppText>
-          <AppText variant="caption" color="soft" align="right" figures style={styles.share}>
-            {format.percent(fractionOf(toCentavos(value), sumOf(slices)))}
-          </AppText>
-        </Row>
+        <Pile key={index} gap="xs" accessible>
+          <Row>
+            <View style={[styles.key, { backgroundColor: series[index] }]} />
+            <AppText variant="small" grow>
+              {label}
+            </AppText>
+            <AppText variant="small" strong figures>
+              {format.money(value)}
+            </AppText>
+            <AppText variant="caption" color="soft" align="right" figures style={styles.share}>
+              {format.percent(fractionOf(toCentavos(value), sumOf(slices)))}
+            </AppText>
+          </Row>
+          <ProgressBar fraction={toCentavos(value) / largest} color={series[index]} />
+        </Pile>
       ))}
     </Pile>
   );

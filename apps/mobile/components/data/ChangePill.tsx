@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { useFormat } from '@/hooks/core/useFormat';
-
-/** Smaller changes are written as 0.0%. */
-export const SMALLEST_CHANGE = 0.0005;
+import { SMALLEST_CHANGE } from '@/utils/format';
 
 /** A rise or a fall. Null, a change from nothing, reads "new". */
 export function ChangePill({

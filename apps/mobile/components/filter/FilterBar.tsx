@@ -15,7 +15,13 @@ import { space, themedStyles, useIsWide, type ContentWidth } from '@/styles/them
 import { presets } from '@/utils/periods';
 import { RangeSheet } from './RangeSheet';
 
-export function FilterBar({ width = 'reading' }: { width?: ContentWidth }): ReactElement {
+interface Props {
+  width?: ContentWidth;
+  /** For a screen about one company. */
+  periodOnly?: boolean;
+}
+
+export function FilterBar({ width = 'reading', periodOnly }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
@@ -41,19 +47,21 @@ export function FilterBar({ width = 'reading' }: { width?: ContentWidth }): Reac
           ))}
         </Row>
         <Row gap="md" justify="space-between" grow={wide} style={!wide && styles.tucked}>
-          <Tappable
-            aria-label={`${t('common.companies')}: ${companies}`}
-            onPress={() => setOpen('companies')}
-            style={styles.shrink}
-          >
-            <Row gap="xs">
-              <Icon name={filter.companyIds.length > 0 ? 'funnel' : 'business-outline'} size={16} />
-              <AppText variant="small" color="primary" strong numberOfLines={1} style={styles.shrink}>
-                {companies}
-              </AppText>
-              <Icon name="chevron-down" size={16} />
-            </Row>
-          </Tappable>
+          {!periodOnly && (
+            <Tappable
+              aria-label={`${t('common.companies')}: ${companies}`}
+              onPress={() => setOpen('companies')}
+              style={styles.shrink}
+            >
+              <Row gap="xs">
+                <Icon name={filter.companyIds.length > 0 ? 'funnel' : 'business-outline'} size={16} />
+                <AppText variant="small" color="primary" strong numberOfLines={1} style={styles.shrink}>
+                  {companies}
+                </AppText>
+                <Icon name="chevron-down" size={16} />
+              </Row>
+            </Tappable>
+          )}
           <Tappable aria-label={`${t('filter.period')}: ${dates}`} onPress={() => setOpen('range')}>
             <Row gap="xs">
               <Icon name="calendar-outline" size={16} />

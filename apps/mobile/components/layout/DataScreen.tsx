@@ -10,8 +10,8 @@ import { centred, Screen, ScrollBody, type ScreenProps } from './Screen';
 
 export interface DataFrameProps<Data> extends ScreenProps {
   query: Loaded<Data>;
-  /** False leaves out the filter bar and the "last updated" time. */
-  filter?: boolean;
+  /** False leaves out the filter bar and the "last updated" time; `period` leaves out its companies. */
+  filter?: boolean | 'period';
   /** The screen's own controls, fixed under the filter bar: a search box, chips, a sort. */
   toolbar?: ReactNode;
 }
@@ -28,7 +28,7 @@ export function DataFrame({
   const { width = 'reading' } = screen;
   return (
     <Screen {...screen} subtitle={filter ? freshness : screen.subtitle} asOf={query.updatedAt}>
-      {filter && <FilterBar width={width} />}
+      {filter && <FilterBar width={width} periodOnly={filter === 'period'} />}
       {toolbar ? (
         <Pile gap="xs" style={[styles.toolbar, centred(width)]}>
           {toolbar}

@@ -1,8 +1,11 @@
-import type { DateRange, FilterQuery } from '@ffm/models';
+import type { DateRange, FilterQuery, LocalDate } from '@ffm/models';
 import { useEffect } from 'react';
+import { useConnection } from '@/stores/connection';
 import { changeFilter, defaultFilter, useFilters, type FilterState } from '@/stores/filter';
 import { useSession } from '@/stores/session';
+import { localDateAt } from '@/utils/format';
 import { rangeOf } from '@/utils/periods';
+import { useUtcOffset } from './useAccess';
 import { useCompanies } from './useCompanies';
 import { useToday } from './useToday';
 
@@ -13,11 +16,19 @@ export interface Filter extends FilterState {
   change: (change: Partial<FilterState>) => void;
 }
 
+/** Offline past midnight, the presets stay on the day of the saved figures, and the filter bar shows those dates. */
+function useFilterDay(): LocalDate {
+  const today = useToday();
+  const offset = useUtcOffset();
+  const lastAnswerAt = useConnection((state) => state.lastAnswerAt);
+  return lastAnswerAt ? localDateAt(lastAnswerAt, offset) : today;
+}
+
 /** The one filter that every data screen shares. */
 export function useFilter(): Filter {
   const owner = useSession(({ me, networkId }) => `${me?.user.id}:${networkId}`);
   const state = useFilters(({ byOwner }) => byOwner[owner] ?? defaultFilter);
-  const range = rangeOf(state.period, useToday());
+  const range = rangeOf(state.period, useFilterDay());
   return {
     ...state,
     range,

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { DataKey } from '@/services/core/queryClient';
 import { useSession } from '@/stores/session';
-import { isRefusal } from '@/utils/errors';
+import { isDenial } from '@/utils/errors';
 
 export const LIVE_REFRESH_MS = 30_000;
 
@@ -42,8 +42,7 @@ export function loadedOf<Data>(
   },
 ): Loaded<Data> {
   // What the server now denies is not shown from the cache either.
-  const denied = isRefusal(query.error) && [403, 404].includes(query.error.status);
-  const data = denied ? undefined : query.data;
+  const data = isDenial(query.error) ? undefined : query.data;
   return {
     data,
     error: query.error,
@@ -53,6 +52,16 @@ export function loadedOf<Data>(
   };
 }
 
+interface Keeping {
+  gcTime?: number;
+  meta?: { offline: false };
+}
+
+/** An answer that may not be saved also leaves memory with its screen. */
+function keepingOf({ offline }: DataSource): Keeping {
+  return offline === false ? { gcTime: 0, meta: { offline } } : {};
+}
+
 interface Options<Data> extends DataSource {
   load: () => Promise<Data>;
   staleTime?: number;
@@ -60,16 +69,15 @@ interface Options<Data> extends DataSource {
 
 /** One answer that the filter does not touch, such as a record or a short list. It works outside screens too. */
 export function useServerData<Data>({ load, staleTime = 0, ...source }: Options<Data>): Loaded<Data> {
-  const { enabled, offline } = source;
-  return loadedOf(useQuery({ queryKey: useDataKey(source), queryFn: load, enabled, staleTime, meta: { offline } }));
+  const { enabled } = source;
+  return loadedOf(useQuery({ queryKey: useDataKey(source), queryFn: load, enabled, staleTime, ...keepingOf(source) }));
 }
 
-interface LiveOptions {
+interface LiveOptions extends Keeping {
   queryKey: DataKey;
   enabled: boolean;
   refetchInterval: number;
   placeholderData: typeof keepPreviousData;
-  meta: Pick<DataSource, 'offline'>;
 }
 
 /** Fetches only while the screen is in front, every 30 s, and keeps the old answer until a new one comes. */
@@ -79,6 +87,6 @@ export function useLiveOptions(source: DataSource): LiveOptions {
     enabled: useIsFocused() && source.enabled !== false,
     refetchInterval: LIVE_REFRESH_MS,
     placeholderData: keepPreviousData,
-    meta: { offline: source.offline },
+    ...keepingOf(source),
   };
 }

@@ -1,4 +1,5 @@
 export { common } from './common';
+export { dashboard } from './dashboard';
 export { filter } from './filter';
 export { invoiceFiles } from './invoiceFiles';
 export { invoices } from './invoices';

@@ -1,6 +1,5 @@
 import type { Topic } from '@ffm/models';
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
-import { useSession } from '@/stores/session';
 import { codeOf, isRefusal, isUnreachable } from '@/utils/errors';
 import { reloadMe } from './session';
 
@@ -15,12 +14,14 @@ export type DataKey = readonly [
 
 export const keyOf = (query: Pick<Query, 'queryKey'>): DataKey => query.queryKey as DataKey;
 
+export const isCompanyList = (query: Pick<Query, 'queryKey'>): boolean => keyOf(query)[3] === 'companies';
+
 /** A refusal may mean that the user's access has changed since the app last asked. */
 function recheckAccess(error: unknown): void {
   const code = codeOf(error);
   if (code === 'network_forbidden' || code === 'forbidden') reloadMe().catch(() => undefined);
   if (code === 'company_forbidden') {
-    void queryClient.invalidateQueries({ predicate: (query) => keyOf(query)[3] === 'companies' });
+    void queryClient.invalidateQueries({ predicate: isCompanyList });
   }
 }
 
@@ -31,7 +32,8 @@ export const queryClient = new QueryClient({
       // Each attempt also tells whether the server is back.
       networkMode: 'always',
       retry: (failures, error) => failures < 1 && !isRefusal(error) && !isUnreachable(error),
-      gcTime: 30 * 60_000,
+      // The offline cache decides what to drop.
+      gcTime: Infinity,
     },
     mutations: { networkMode: 'always' },
   },
@@ -48,10 +50,3 @@ export async function refreshTopics(topics: readonly Topic[]): Promise<void> {
     }),
   ]);
 }
-
-useSession.subscribe(({ me }, before) => {
-  if (me === before.me) return;
-  const isReachable = ([userId, networkId]: DataKey): boolean =>
-    userId === me?.user.id && (networkId === null || me.networks.some(({ id }) => id === networkId));
-  queryClient.removeQueries({ predicate: (query) => !isReachable(keyOf(query)) });
-});

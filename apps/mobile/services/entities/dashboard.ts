@@ -1,4 +1,4 @@
-import { dashboardEndpoints } from '@ffm/models';
+import { dashboardEndpoints, salesReportEndpoints } from '@ffm/models';
 import { serviceFor } from '@/services/core/client';
 
-export const dashboardService = serviceFor(dashboardEndpoints);
+export const dashboardService = serviceFor({ ...dashboardEndpoints, breakdown: salesReportEndpoints.breakdown });
