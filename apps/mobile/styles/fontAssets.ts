@@ -1,10 +1,13 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import bold from '@/assets/fonts/Inter-Bold.ttf';
+import regular from '@/assets/fonts/Inter-Regular.ttf';
+import semibold from '@/assets/fonts/Inter-SemiBold.ttf';
 import { fonts } from './theme';
 
+/** Inter is cut down to its Latin letters. Any other script falls back to the system's font. */
 export const fontAssets = {
-  [fonts.regular]: Inter_400Regular,
-  [fonts.semibold]: Inter_600SemiBold,
-  [fonts.bold]: Inter_700Bold,
+  [fonts.regular]: regular,
+  [fonts.semibold]: semibold,
+  [fonts.bold]: bold,
+  ...Ionicons.font,
 };

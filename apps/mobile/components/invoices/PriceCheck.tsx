@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ChangePill, SMALLEST_CHANGE } from '@/components/data/ChangePill';
+import { ChangePill } from '@/components/data/ChangePill';
 import { IconLine, RecordCard } from '@/components/data/RecordCard';
 import { ValueRow } from '@/components/data/ValueRow';
 import { AppText } from '@/components/ui/AppText';
@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/core/useFormat';
 import { space } from '@/styles/theme';
 import { NO_FIGURE } from '@/utils/format';
 import { PaneList, type PaneProps } from './PaneList';
+import { SMALLEST_CHANGE } from '@/utils/format';
 
 interface Comparison {
   item: NfeItem;
