@@ -1,6 +1,11 @@
+export { bi } from './bi';
 export { common } from './common';
 export { dashboard } from './dashboard';
+export { delivery } from './delivery';
 export { filter } from './filter';
 export { invoiceFiles } from './invoiceFiles';
 export { invoices } from './invoices';
+export { ledger } from './ledger';
 export { menu } from './menu';
+export { products } from './products';
+export { reports } from './reports';

@@ -1,0 +1,86 @@
+import { toCentavos, type PeriodComparison, type SalesFigures } from '@ffm/models';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChangePill } from '@/components/data/ChangePill';
+import { ValueRow } from '@/components/data/ValueRow';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Pile, Row } from '@/components/ui/Flex';
+import { useFormat } from '@/hooks/core/useFormat';
+import { space } from '@/styles/theme';
+
+const SIDES = ['a', 'b'] as const;
+type Side = (typeof SIDES)[number];
+export type Sides<Value> = Record<Side, Value>;
+
+export function hasSales({ total, tickets }: SalesFigures): boolean {
+  return tickets > 0 || toCentavos(total) !== 0;
+}
+
+interface OwnDatesProps {
+  labels: Sides<string>;
+  picker: (side: Side, onClose: () => void) => ReactElement;
+}
+
+/** The two dates of a tab that does not follow the filter's period. */
+export function OwnDates({ labels, picker }: OwnDatesProps): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<Side | null>(null);
+  return (
+    <Pile gap="none">
+      <AppText variant="caption" color="soft">
+        {t('bi.ownDates')}
+      </AppText>
+      <Row wrap gap="none" style={{ columnGap: space.sm }}>
+        {SIDES.map((side) => (
+          <Chip key={side} kind="menu" label={`${side.toUpperCase()}: ${labels[side]}`} onPress={() => setOpen(side)} />
+        ))}
+      </Row>
+      {open && picker(open, () => setOpen(null))}
+    </Pile>
+  );
+}
+
+export function SideBySide({
+  labels,
+  comparison,
+}: {
+  labels: Sides<string>;
+  comparison: PeriodComparison;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      <Row align="flex-start">
+        {SIDES.map((side) => {
+          const { total, tickets, averageTicket } = comparison[side];
+          const figures = [
+            [t('reports.sales'), format.money(total)],
+            [t('reports.tickets'), format.number(tickets)],
+            [t('reports.averageTicket'), format.money(averageTicket)],
+          ];
+          return (
+            <Pile key={side} gap="sm" grow>
+              <AppText role="heading" color="primary" strong>
+                {labels[side]}
+              </AppText>
+              {figures.map(([label, value]) => (
+                <Pile key={label} gap="none" accessible>
+                  <AppText variant="caption" color="soft">
+                    {label}
+                  </AppText>
+                  <AppText variant="small" strong figures>
+                    {value}
+                  </AppText>
+                </Pile>
+              ))}
+            </Pile>
+          );
+        })}
+      </Row>
+      <ValueRow label={t('bi.change')} value={<ChangePill change={comparison.delta} />} />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { directionSchema } from '@ffm/models';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ChoiceSheet } from '@/components/dialogs/ChoiceSheet';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Flex';
+import { useAccountChoices } from '@/hooks/ledger/useChart';
+import type { Narrowing } from '@/hooks/ledger/useTransactions';
+
+interface Props {
+  value: Narrowing;
+  onChange: (narrowing: Narrowing) => void;
+}
+
+export function TransactionFilters({ value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const accounts = [{ value: '', label: t('ledger.list.allAccounts') }, ...useAccountChoices()];
+  const accountId = value.accountId ?? '';
+  return (
+    <Row gap="xs" justify="space-between">
+      <Chip
+        kind="menu"
+        label={accounts.find((account) => account.value === accountId)?.label ?? t('ledger.entry.account')}
+        selected={accountId !== ''}
+        onPress={() => setOpen(true)}
+      />
+      <Row role="radiogroup" aria-label={t('ledger.entry.direction')} gap="xs" style={styles.whole}>
+        {[undefined, ...directionSchema.options].map((direction) => (
+          <Chip
+            key={direction ?? 'all'}
+            label={t(`ledger.list.${direction ?? 'all'}`)}
+            selected={direction === value.direction}
+            onPress={() => onChange({ ...value, direction })}
+          />
+        ))}
+      </Row>
+      {open && (
+        <ChoiceSheet
+          title={t('ledger.entry.account')}
+          options={accounts}
+          value={accountId}
+          onChange={(chosen) => onChange({ ...value, accountId: chosen || undefined })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { flexShrink: 0 },
+});

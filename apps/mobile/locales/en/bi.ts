@@ -1,0 +1,36 @@
+export const bi = {
+  tabs: {
+    annual: 'Annual',
+    between: 'Between',
+    period: 'By period',
+    daily: 'Sales',
+  },
+  titles: {
+    annual: 'Annual comparison',
+    between: 'Between periods',
+    period: 'By period',
+    daily: 'Sales by period',
+  },
+  ownDates: "This tab uses its own dates, not the filter's.",
+  year: {
+    a: 'Year A',
+    b: 'Year B',
+  },
+  range: {
+    a: 'Period A',
+    b: 'Period B',
+  },
+  change: 'Change in sales, from A to B',
+  unequalRanges: 'The periods differ in their number of days: {{a}} in A and {{b}} in B.',
+  yearUnderWay: '{{year}} is under way. Its total and its current month run only to {{day}}.',
+  byMonth: 'By month',
+  byDay: 'By day',
+  byChannel: 'By channel',
+  counter: 'Counter',
+  delivery: 'Delivery',
+  dailyAverage: 'Daily average',
+  refunds: 'Refunds, already deducted',
+  ticketCount_zero: 'no tickets',
+  ticketCount_one: '{{written}} ticket',
+  ticketCount_other: '{{written}} tickets',
+};

@@ -1,0 +1,24 @@
+export const reports = {
+  sales: 'Sales',
+  tickets: 'Tickets',
+  averageTicket: 'Average ticket',
+  noSales: 'No sales in this period',
+  tryAnother: 'Try other dates or other companies.',
+  import: {
+    sales: 'Import sales',
+    ledger: 'Import a ledger file',
+  },
+  hourly: {
+    hour: '{{hour}}h',
+    slot: '{{hour}}h–{{next}}h',
+    busiest: 'Busiest hour, {{slot}}',
+    noTimeSales: 'With no time, not in the chart',
+    noTime: 'No time',
+    byHour: 'By hour',
+    byTerminal: 'By terminal',
+    terminal: 'Terminal',
+    noTerminal: 'No terminal',
+    tableNote: 'In R$. Slide sideways for every hour with sales.',
+    showMore: 'Show more ({{shown}} of {{all}})',
+  },
+};

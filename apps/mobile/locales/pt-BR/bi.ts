@@ -1,0 +1,38 @@
+import type { bi as english } from '../en/bi';
+
+export const bi: typeof english = {
+  tabs: {
+    annual: 'Anual',
+    between: 'Entre datas',
+    period: 'Período',
+    daily: 'Vendas',
+  },
+  titles: {
+    annual: 'Comparativo anual',
+    between: 'Entre períodos',
+    period: 'Por período',
+    daily: 'Vendas por período',
+  },
+  ownDates: 'Esta aba usa as próprias datas, não as do filtro.',
+  year: {
+    a: 'Ano A',
+    b: 'Ano B',
+  },
+  range: {
+    a: 'Período A',
+    b: 'Período B',
+  },
+  change: 'Variação das vendas, de A para B',
+  unequalRanges: 'Os períodos diferem no número de dias: {{a}} em A e {{b}} em B.',
+  yearUnderWay: '{{year}} está em andamento. O total e o mês atual vão só até {{day}}.',
+  byMonth: 'Por mês',
+  byDay: 'Por dia',
+  byChannel: 'Por canal',
+  counter: 'Balcão',
+  delivery: 'Delivery',
+  dailyAverage: 'Média diária',
+  refunds: 'Estornos, já descontados',
+  ticketCount_zero: 'nenhum ticket',
+  ticketCount_one: '{{written}} ticket',
+  ticketCount_other: '{{written}} tickets',
+};

@@ -1,0 +1,26 @@
+import type { reports as english } from '../en/reports';
+
+export const reports: typeof english = {
+  sales: 'Vendas',
+  tickets: 'Tickets',
+  averageTicket: 'Ticket médio',
+  noSales: 'Nenhuma venda neste período',
+  tryAnother: 'Tente outras datas ou outras empresas.',
+  import: {
+    sales: 'Importar vendas',
+    ledger: 'Importar lançamentos',
+  },
+  hourly: {
+    hour: '{{hour}}h',
+    slot: '{{hour}}h–{{next}}h',
+    busiest: 'Horário de pico, {{slot}}',
+    noTimeSales: 'Sem horário, fora do gráfico',
+    noTime: 'Sem horário',
+    byHour: 'Por hora',
+    byTerminal: 'Por PDV',
+    terminal: 'PDV',
+    noTerminal: 'Sem PDV',
+    tableNote: 'Em R$. Deslize para o lado para ver as horas com vendas.',
+    showMore: 'Mostrar mais ({{shown}} de {{all}})',
+  },
+};

@@ -1,0 +1,4 @@
+import { productEndpoints } from '@ffm/models';
+import { serviceFor } from '@/services/core/client';
+
+export const productService = serviceFor(productEndpoints);
