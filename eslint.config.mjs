@@ -6,7 +6,9 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
-const expoReactRules = expo.filter(({ plugins = {} }) => 'react' in plugins || 'expo' in plugins);
+const expoReactRules = expo.filter(
+  ({ plugins = {}, rules = {} }) => ('react' in plugins || 'expo' in plugins) && !('import/first' in rules),
+);
 
 const banned = {
   apps: { regex: '^@ffm/(server|mobile)|/apps/', message: 'Apps import packages, never the reverse or each other.' },
