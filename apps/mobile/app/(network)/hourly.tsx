@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoSalesInPeriod } from '@/components/data/NothingImported';
+import { QuietPeriod } from '@/components/data/QuietPeriod';
 import { HourlySales } from '@/components/hourly/HourlySales';
 import { DataScreen } from '@/components/layout/DataScreen';
 import { useHourlyReport } from '@/hooks/reports/useSalesReports';
@@ -9,7 +9,7 @@ export default function HourlyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <DataScreen title={t('menu.rows.hourly')} query={useHourlyReport()} width="wide">
-      {(report) => (report.terminals.length === 0 ? <NoSalesInPeriod /> : <HourlySales report={report} />)}
+      {(report) => (report.terminals.length === 0 ? <QuietPeriod /> : <HourlySales report={report} />)}
     </DataScreen>
   );
 }

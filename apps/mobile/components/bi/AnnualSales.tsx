@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SeriesChart } from '@/components/charts/SeriesChart';
 import { ChangePill } from '@/components/data/ChangePill';
-import { NoSalesInPeriod } from '@/components/data/NothingImported';
+import { QuietPeriod } from '@/components/data/QuietPeriod';
 import { ValueRow } from '@/components/data/ValueRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card, TitledCard } from '@/components/ui/Card';
@@ -17,7 +17,7 @@ export function AnnualSales({ report }: { report: AnnualComparison }): ReactElem
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  if (!hasSales(report.a) && !hasSales(report.b)) return <NoSalesInPeriod />;
+  if (!hasSales(report.a) && !hasSales(report.b)) return <QuietPeriod />;
 
   const labels = { a: String(report.yearA), b: String(report.yearB) };
   const thisYear = today.slice(0, 4);

@@ -58,8 +58,8 @@ export function SideBySide({
           const { total, tickets, averageTicket } = comparison[side];
           const figures = [
             [t('reports.sales'), format.money(total)],
-            [t('reports.tickets'), format.number(tickets)],
-            [t('reports.averageTicket'), format.money(averageTicket)],
+            [t('dashboard.tickets'), format.number(tickets)],
+            [t('dashboard.averageTicket'), format.money(averageTicket)],
           ];
           return (
             <Pile key={side} gap="sm" grow>

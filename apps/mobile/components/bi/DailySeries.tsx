@@ -40,7 +40,7 @@ export function DayRow({ day }: { day: Day }): ReactElement {
           {format.date(day.date)}
         </AppText>
         <AppText variant="caption" color="soft">
-          {`${format.datePattern(day.date, 'dddd')} · ${t('bi.ticketCount', { count: day.tickets, written: format.number(day.tickets) })}`}
+          {`${format.datePattern(day.date, 'dddd')} · ${t('dashboard.ticketCount', { count: day.tickets, figure: format.number(day.tickets) })}`}
         </AppText>
       </Pile>
       <AppText variant="small" strong figures>

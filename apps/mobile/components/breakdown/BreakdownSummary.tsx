@@ -1,7 +1,7 @@
 import type { Breakdown } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SummaryBox } from '@/components/data/SummaryBox';
+import { SalesSummary } from '@/components/data/SalesSummary';
 import { ValueRow } from '@/components/data/ValueRow';
 import { useFormat } from '@/hooks/core/useFormat';
 
@@ -9,11 +9,8 @@ export function BreakdownSummary({ breakdown }: { breakdown: Breakdown }): React
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <SummaryBox>
-      <ValueRow label={t('dashboard.totalSales')} value={format.money(breakdown.total)} strong />
-      <ValueRow label={t('dashboard.tickets')} value={format.number(breakdown.tickets)} />
-      <ValueRow label={t('dashboard.averageTicket')} value={format.money(breakdown.averageTicket)} />
+    <SalesSummary figures={breakdown}>
       <ValueRow label={t('dashboard.breakdown.companies')} value={format.number(breakdown.companies.length)} />
-    </SummaryBox>
+    </SalesSummary>
   );
 }

@@ -34,10 +34,3 @@ export function NothingImported({ kind, children, ...state }: Props): ReactEleme
     </EmptyState>
   );
 }
-
-export function NoSalesInPeriod(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <NothingImported kind="sales" icon="receipt-outline" title={t('reports.noSales')} text={t('reports.tryAnother')} />
-  );
-}

@@ -30,7 +30,4 @@ export const bi = {
   delivery: 'Delivery',
   dailyAverage: 'Daily average',
   refunds: 'Refunds, already deducted',
-  ticketCount_zero: 'no tickets',
-  ticketCount_one: '{{written}} ticket',
-  ticketCount_other: '{{written}} tickets',
 };

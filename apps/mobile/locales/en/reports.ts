@@ -1,9 +1,5 @@
 export const reports = {
   sales: 'Sales',
-  tickets: 'Tickets',
-  averageTicket: 'Average ticket',
-  noSales: 'No sales in this period',
-  tryAnother: 'Try other dates or other companies.',
   import: {
     sales: 'Import sales',
     ledger: 'Import a ledger file',

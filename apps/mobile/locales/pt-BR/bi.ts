@@ -32,7 +32,4 @@ export const bi: typeof english = {
   delivery: 'Delivery',
   dailyAverage: 'Média diária',
   refunds: 'Estornos, já descontados',
-  ticketCount_zero: 'nenhum ticket',
-  ticketCount_one: '{{written}} ticket',
-  ticketCount_other: '{{written}} tickets',
 };

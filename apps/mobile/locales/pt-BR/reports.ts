@@ -2,10 +2,6 @@ import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
   sales: 'Vendas',
-  tickets: 'Tickets',
-  averageTicket: 'Ticket médio',
-  noSales: 'Nenhuma venda neste período',
-  tryAnother: 'Tente outras datas ou outras empresas.',
   import: {
     sales: 'Importar vendas',
     ledger: 'Importar lançamentos',

@@ -2,7 +2,7 @@ import { addDays, dayCount, monthOf, type DateRange, type LocalDate } from '@ffm
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasSales, OwnDates, SideBySide, type Sides } from '@/components/bi/Comparison';
-import { NoSalesInPeriod } from '@/components/data/NothingImported';
+import { QuietPeriod } from '@/components/data/QuietPeriod';
 import { RangeSheet } from '@/components/filter/RangeSheet';
 import { DataScreen } from '@/components/layout/DataScreen';
 import { Notice } from '@/components/ui/Notice';
@@ -48,7 +48,7 @@ export default function BetweenScreen(): ReactElement {
             {days.a !== days.b && <Notice text={t('bi.unequalRanges', days)} />}
           </>
         ) : (
-          <NoSalesInPeriod />
+          <QuietPeriod />
         )
       }
     </DataScreen>

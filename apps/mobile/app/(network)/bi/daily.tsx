@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasSales } from '@/components/bi/Comparison';
 import { DailyChart, DayRow } from '@/components/bi/DailySeries';
-import { SalesSummary } from '@/components/bi/SalesSummary';
-import { NoSalesInPeriod } from '@/components/data/NothingImported';
+import { SalesSummary } from '@/components/data/SalesSummary';
+import { QuietPeriod } from '@/components/data/QuietPeriod';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { useDailyReport } from '@/hooks/reports/useSalesReports';
 
@@ -23,7 +23,7 @@ export default function DailyScreen(): ReactElement {
       items={(report) => (hasSales(report) ? [...report.days].reverse() : [])}
       keyOf={({ date }) => date}
       renderItem={(day) => <DayRow day={day} />}
-      empty={<NoSalesInPeriod />}
+      empty={<QuietPeriod />}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasSales } from '@/components/bi/Comparison';
-import { SalesSummary } from '@/components/bi/SalesSummary';
-import { NoSalesInPeriod } from '@/components/data/NothingImported';
+import { SalesSummary } from '@/components/data/SalesSummary';
+import { QuietPeriod } from '@/components/data/QuietPeriod';
 import { ValueRow } from '@/components/data/ValueRow';
 import { DataScreen } from '@/components/layout/DataScreen';
 import { Card, TitledCard } from '@/components/ui/Card';
@@ -29,7 +29,7 @@ export default function PeriodScreen(): ReactElement {
               </TitledCard>
             </>
           ) : (
-            <NoSalesInPeriod />
+            <QuietPeriod />
           )}
         </>
       )}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MixCards } from '@/components/breakdown/MixCards';
-import { QuietPeriod } from '@/components/breakdown/QuietPeriod';
+import { QuietPeriod } from '@/components/data/QuietPeriod';
 import { SalesCard } from '@/components/dashboard/SalesCard';
 import { TargetsCard } from '@/components/dashboard/TargetsCard';
 import { DataScreen } from '@/components/layout/DataScreen';

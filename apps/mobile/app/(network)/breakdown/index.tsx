@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BreakdownSummary } from '@/components/breakdown/BreakdownSummary';
 import { CompanySalesCard } from '@/components/breakdown/CompanySalesCard';
-import { QuietPeriod } from '@/components/breakdown/QuietPeriod';
+import { QuietPeriod } from '@/components/data/QuietPeriod';
 import { establishmentIcons } from '@/components/dashboard/establishmentIcons';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Chip } from '@/components/ui/Chip';
