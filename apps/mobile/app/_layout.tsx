@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ConfirmHost } from '@/components/dialogs/ConfirmHost';
 import { ToastHost } from '@/components/dialogs/ToastHost';
 import { AppProviders } from '@/context/AppProviders';
+import { useBiometricGuard } from '@/hooks/auth/useBiometrics';
 import { useStartup } from '@/hooks/core/useStartup';
 import { activeNetworkOf, useSession } from '@/stores/session';
 
@@ -11,6 +12,7 @@ export default function AppRoot(): ReactElement | null {
   const ready = useStartup();
   const signedIn = useSession(({ status }) => status === 'signedIn');
   const hasNetwork = useSession((session) => activeNetworkOf(session) !== undefined);
+  useBiometricGuard();
   if (!ready) return null;
 
   // A route that its guard closes gives way to the first open group. Routes outside the groups are always open.

@@ -9,6 +9,8 @@ interface SavedSession {
   networkId: string | null;
   /** A stored session starts locked, until a biometric check passes. */
   biometricLock: boolean;
+  /** Saved, so that closing the app gives no fresh tries. */
+  biometricFailures: number;
 }
 
 export interface Session extends SavedSession {
@@ -17,12 +19,17 @@ export interface Session extends SavedSession {
   expired: boolean;
 }
 
-export const noSession: SavedSession = { me: null, networkId: null, biometricLock: false };
+export const noSession: SavedSession = { me: null, networkId: null, biometricLock: false, biometricFailures: 0 };
 
 export const useSession = create<Session>()(
   persist((): Session => ({ ...noSession, status: 'starting', expired: false }), {
     ...savedAs<Session, SavedSession>('session'),
-    partialize: ({ me, networkId, biometricLock }) => ({ me, networkId, biometricLock }),
+    partialize: ({ me, networkId, biometricLock, biometricFailures }) => ({
+      me,
+      networkId,
+      biometricLock,
+      biometricFailures,
+    }),
   }),
 );
 

@@ -1,11 +1,16 @@
+export { auth } from './auth';
 export { bi } from './bi';
 export { common } from './common';
+export { companies } from './companies';
 export { dashboard } from './dashboard';
 export { delivery } from './delivery';
 export { filter } from './filter';
 export { invoiceFiles } from './invoiceFiles';
 export { invoices } from './invoices';
 export { ledger } from './ledger';
+export { members } from './members';
 export { menu } from './menu';
+export { networks } from './networks';
 export { products } from './products';
 export { reports } from './reports';
+export { settings } from './settings';

@@ -1,4 +1,5 @@
-import { companyEndpoints } from '@ffm/models';
+import { companyEndpoints, terminalEndpoints } from '@ffm/models';
 import { serviceFor } from '@/services/core/client';
 
 export const companyService = serviceFor(companyEndpoints);
+export const terminalService = serviceFor(terminalEndpoints);

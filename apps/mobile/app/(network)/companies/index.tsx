@@ -1,0 +1,1 @@
+export { CompanyList as default } from '@/components/companies/CompanyList';

@@ -1,0 +1,20 @@
+import type { DeletionRequest } from '@ffm/models';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppButton } from '@/components/buttons/AppButton';
+import { Notice } from '@/components/ui/Notice';
+import { useFormat } from '@/hooks/core/useFormat';
+import { useWrite } from '@/hooks/core/useWrite';
+import { reloadMe } from '@/services/core/session';
+import { meService } from '@/services/entities/accounts';
+
+export function OpenDeletion({ dueAt }: DeletionRequest): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cancel = useWrite([], () => meService.cancelDeletion().then(reloadMe));
+  return (
+    <Notice tone="danger" text={t('settings.deletion.open', { date: format.dateTime(dueAt) })}>
+      <AppButton label={t('settings.deletion.cancel')} busy={cancel.busy} onPress={cancel.attempt} writes />
+    </Notice>
+  );
+}
