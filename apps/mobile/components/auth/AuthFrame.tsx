@@ -1,16 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Image, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton } from '@/components/buttons/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Pile } from '@/components/ui/Flex';
-import { Icon } from '@/components/ui/Icon';
 import { canChooseServer, serverAddress } from '@/services/core/serverAddress';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
-import { elevation, radius, space, themedStyles } from '@/styles/theme';
+import { radius, space, themedStyles } from '@/styles/theme';
 import { ServerForm } from './ServerForm';
 
 interface Props {
@@ -34,9 +33,7 @@ export function AuthFrame({ title, children, footer }: Props): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, padding]}>
         <Pile gap="sm" align="center">
-          <View style={styles.logo}>
-            <Icon name="stats-chart" size={34} color="onPrimary" />
-          </View>
+          <Image source={require('@/assets/images/logo.png')} alt="" aria-hidden style={styles.logo} />
           <AppText role="heading" variant="headline" align="center">
             {title ?? t('common.appName')}
           </AppText>
@@ -76,12 +73,6 @@ const useStyles = themedStyles((palette) => ({
     gap: space.xl,
     paddingHorizontal: space.lg,
   },
-  logo: {
-    padding: space.xl,
-    marginBottom: space.xs,
-    borderRadius: radius.round,
-    backgroundColor: palette.primary,
-    ...elevation.medium,
-  },
+  logo: { width: 80, height: 80, borderRadius: radius.round },
   card: { gap: space.lg, padding: space.xl, borderRadius: radius.lg },
 }));
