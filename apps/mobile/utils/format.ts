@@ -1,4 +1,5 @@
 import {
+  addDays,
   divideRounded,
   fromScaled,
   toCentavos,
@@ -75,7 +76,9 @@ export function createFormat(locale: Locale, utcOffsetMinutes: number): Format {
   const datePattern: Format['datePattern'] = (date, pattern) => dayjs.utc(date).locale(rules.dayjs).format(pattern);
   const date: Format['date'] = (value) => datePattern(value, rules.date);
   const day: Format['day'] = (value) => datePattern(value, rules.day);
-  const isThisYear = (value: LocalDate): boolean => value.slice(0, 4) === today().slice(0, 4);
+  // The year goes without saying in this one and in the last six months.
+  const isRecent = (value: LocalDate): boolean =>
+    value.slice(0, 4) === today().slice(0, 4) || (value < today() && value > addDays(today(), -183));
   const time: Format['time'] = (instant) => wallClock(instant, utcOffsetMinutes).format('HH:mm');
 
   const decimal: Format['decimal'] = (text) => {
@@ -113,13 +116,13 @@ export function createFormat(locale: Locale, utcOffsetMinutes: number): Format {
     },
     change: (fraction) => `${fraction >= SMALLEST_CHANGE ? '+' : ''}${percent(fraction)}`,
     range: ({ from, to }) => {
-      const write = isThisYear(from) && isThisYear(to) ? day : date;
+      const write = isRecent(from) && isRecent(to) ? day : date;
       return from === to ? write(from) : `${write(from)} – ${write(to)}`;
     },
     dateTime: (instant) => `${date(localDateAt(instant, utcOffsetMinutes))} ${time(instant)}`,
     moment: (instant) => {
       const on = localDateAt(instant, utcOffsetMinutes);
-      return on === today() ? time(instant) : `${isThisYear(on) ? day(on) : date(on)} ${time(instant)}`;
+      return on === today() ? time(instant) : `${isRecent(on) ? day(on) : date(on)} ${time(instant)}`;
     },
   };
 }

@@ -1,7 +1,7 @@
 import { toCentavos, toMoney, type Money } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { useFormat } from '@/hooks/core/useFormat';
@@ -20,9 +20,9 @@ export interface ChartPoint {
 
 const AXIS_WIDTH = 48;
 const LABEL_HEIGHT = 16;
-/** What the library leaves over its highest rule. */
-const LIBRARY_TOP = 10;
-export const PLOT_MARGINS = LIBRARY_TOP + space.xs + LABEL_HEIGHT;
+/** Room for the highest rule's label. */
+const TOP = 10;
+export const PLOT_MARGINS = TOP + space.xs + LABEL_HEIGHT;
 
 interface Props {
   points: ChartPoint[];
@@ -43,10 +43,15 @@ export function BarPlot({ points, width, height, selected, onSelect }: Props): R
   const plotWidth = width - AXIS_WIDTH;
   const slot = plotWidth / points.length;
   const barWidth = Math.min(slot * 0.66, 48);
-  const yOf = (centavos: number): number => LIBRARY_TOP + (above - centavos / step) * stepHeight;
+  const yOf = (centavos: number): number => TOP + (above - centavos / step) * stepHeight;
   const line = points.flatMap(({ compared }, index) =>
     compared ? [{ index, x: (index + 0.5) * slot, y: yOf(toCentavos(compared)) }] : [],
   );
+  const path = {
+    points: line.map(({ x, y }) => `${x},${y}`).join(' '),
+    fill: 'none',
+    strokeLinejoin: 'round',
+  } as const;
   const labelEvery = Math.ceil((Math.max(...points.map(({ label }) => Math.min(label.length, 6))) * 7 + 10) / slot);
   const labelWidth = slot * labelEvery;
 
@@ -61,7 +66,7 @@ export function BarPlot({ points, width, height, selected, onSelect }: Props): R
         </View>
       ))}
       <View style={[styles.plot, { height: height + PLOT_MARGINS }]}>
-        <View style={styles.layer}>
+        <View style={[styles.layer, { top: TOP, left: (slot - barWidth) / 2, width: plotWidth }]}>
           <BarChart
             data={points.map(({ value }, index) => ({
               value: toCentavos(value ?? '0') / step,
@@ -78,7 +83,7 @@ export function BarPlot({ points, width, height, selected, onSelect }: Props): R
             yAxisExtraHeight={0}
             barWidth={barWidth}
             spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={Math.min(barWidth / 3, 4)}
             barBorderTopRightRadius={Math.min(barWidth / 3, 4)}
@@ -92,15 +97,9 @@ export function BarPlot({ points, width, height, selected, onSelect }: Props): R
           />
         </View>
         <Svg width={plotWidth} height={height + PLOT_MARGINS} style={styles.layer}>
-          <Polyline
-            points={line.map(({ x, y }) => `${x},${y}`).join(' ')}
-            fill="none"
-            stroke={palette.text}
-            strokeOpacity={0.65}
-            strokeWidth={1.5}
-            strokeDasharray="4 3"
-            strokeLinejoin="round"
-          />
+          {/* A pale line under the dashes keeps them legible over a bar. */}
+          <Polyline {...path} stroke={palette.surface} strokeOpacity={0.8} strokeWidth={3} />
+          <Polyline {...path} stroke={palette.text} strokeOpacity={0.75} strokeWidth={1.5} strokeDasharray="4 3" />
           {line
             .filter(({ index }) => index === selected || line.length <= 12)
             .map(({ index, x, y }) => (

@@ -2,7 +2,7 @@ import { fractionOf, toCentavos, toMoney, type Money } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PieChart } from 'react-native-gifted-charts';
+import { PieChart } from 'react-native-gifted-charts/dist/PieChart';
 import { AppText } from '@/components/ui/AppText';
 import { Pile, Row } from '@/components/ui/Flex';
 import { ProgressBar } from '@/components/ui/ProgressBar';

@@ -55,7 +55,7 @@ export function Headline({ dashboard, testID }: { dashboard: Dashboard; testID: 
           </Pile>
         )}
       </Pile>
-      <Row gap="md" align="flex-start" style={styles.figures}>
+      <Row gap="md" align="flex-start" wrap style={styles.figures}>
         <Figure testID={`${testID}-tickets`} label={t('dashboard.tickets')} value={format.number(dashboard.tickets)}>
           {pillOf(changes.tickets)}
         </Figure>
@@ -83,20 +83,21 @@ function Figure({
   children: ReactNode;
 }): ReactElement {
   return (
-    <Pile gap="xs" align="flex-start" grow accessible>
-      <Pile gap="none">
-        <AppText variant="caption" color="soft">
-          {label}
-        </AppText>
+    <Pile gap="none" accessible style={useStyles().figure}>
+      <AppText variant="caption" color="soft">
+        {label}
+      </AppText>
+      <Row>
         <AppText testID={testID} variant="heading">
           {value}
         </AppText>
-      </Pile>
-      {children}
+        {children}
+      </Row>
     </Pile>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  figure: { flexGrow: 1 },
   figures: { paddingTop: space.md, borderTopWidth: 1, borderColor: palette.border },
 }));

@@ -1,4 +1,4 @@
-import type { Dashboard, TargetProgress } from '@ffm/models';
+import { dayCount, monthOf, type Dashboard, type TargetProgress } from '@ffm/models';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,12 @@ import { useFormat } from '@/hooks/core/useFormat';
 import { usePalette } from '@/styles/theme';
 import { groupTargets, type TargetGroup } from '@/utils/dashboard';
 
-export function TargetsCard({ targets }: Pick<Dashboard, 'targets'>): ReactElement {
+interface Props extends Pick<Dashboard, 'targets'> {
+  /** On a company's own screen its name goes without saying. */
+  unnamed?: boolean;
+}
+
+export function TargetsCard({ targets, unnamed }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <TitledCard
@@ -27,20 +32,25 @@ export function TargetsCard({ targets }: Pick<Dashboard, 'targets'>): ReactEleme
         </AppText>
       )}
       {groupTargets(targets).map((group) => (
-        <SpanTargets key={group.span} group={group} />
+        <SpanTargets key={group.span} group={group} unnamed={unnamed} />
       ))}
     </TitledCard>
   );
 }
 
 /** The targets of one span added up, opening to each unit's. */
-function SpanTargets({ group }: { group: TargetGroup }): ReactElement {
+function SpanTargets({ group, unnamed }: { group: TargetGroup; unnamed?: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
   const { span, targets, reached } = group;
-  const title = t(`dashboard.targets.${span}`, { dates: format.range(group) });
-  if (targets.length === 1) return <Progress {...group} name={`${title} · ${targets[0]?.name}`} strong />;
+  const title = t(`dashboard.targets.${span}`, {
+    day: format.day(group.to),
+    passed: dayCount(group),
+    days: dayCount(monthOf(group.to)),
+  });
+  if (targets.length === 1)
+    return <Progress {...group} name={unnamed ? title : `${title} · ${targets[0]?.name}`} strong />;
   return (
     <Pile gap="none">
       <Progress {...group} name={title} strong />

@@ -41,16 +41,14 @@ export function TypeCards({ dashboard: { types, baseline } }: { dashboard: Dashb
             </AppText>
             <Icon name="chevron-forward" size={16} color="soft" />
           </Row>
-          <Pile gap="xs" align="flex-start" style={styles.figures}>
-            <AppText variant="heading">{format.money(total)}</AppText>
-            {hasComparison(baseline) && change !== null && <ChangePill change={change} />}
-          </Pile>
-          <Pile gap="xs">
-            <ProgressBar fraction={share} />
+          <AppText variant="heading">{format.money(total)}</AppText>
+          <ProgressBar fraction={share} />
+          <Row gap="xs" justify="space-between" wrap>
             <AppText variant="caption" color="soft">
-              {t('dashboard.types.share', { share: format.percent(share) })}
+              {t('dashboard.types.share', { share: format.percent(share, share < 0.01 ? 1 : 0) })}
             </AppText>
-          </Pile>
+            {hasComparison(baseline) && change !== null && <ChangePill change={change} />}
+          </Row>
         </Card>
       ))}
     </Row>
@@ -59,5 +57,4 @@ export function TypeCards({ dashboard: { types, baseline } }: { dashboard: Dashb
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, gap: space.sm, padding: space.md },
-  figures: { flexGrow: 1 },
 });

@@ -19,7 +19,7 @@ export function ChangePill({
   return (
     <StatusPill
       tone={(riseIsBad ? change < 0 : change > 0) ? 'success' : 'danger'}
-      icon={change > 0 ? 'arrow-up' : 'arrow-down'}
+
       label={format.change(change)}
     />
   );

@@ -1,5 +1,6 @@
-import { FIRST_DATE, LAST_DATE } from '@ffm/models';
+import { dateSchema, FIRST_DATE, LAST_DATE } from '@ffm/models';
 import type { ReactElement } from 'react';
+import { useFormat } from '@/hooks/core/useFormat';
 import { fonts, radius, space, typeSize, usePalette, useScheme } from '@/styles/theme';
 import type { DateBoxProps } from './DateBox';
 import { FieldFrame } from './FieldFrame';
@@ -7,8 +8,11 @@ import { FieldFrame } from './FieldFrame';
 export function DateBox({ value, onChange, ...texts }: DateBoxProps): ReactElement {
   const palette = usePalette();
   const colorScheme = useScheme();
+  const format = useFormat();
+  // The browser orders day and month by its own language, so the date is also spelled out.
+  const spelled = dateSchema.safeParse(value).success ? format.datePattern(value, 'dddd, D MMM YYYY') : undefined;
   return (
-    <FieldFrame {...texts}>
+    <FieldFrame {...texts} hint={texts.hint ?? spelled}>
       <input
         type="date"
         aria-label={texts.label}

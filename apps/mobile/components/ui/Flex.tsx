@@ -14,7 +14,7 @@ interface Props extends ViewProps {
 /** Children one under another. */
 export function Pile({ gap = 'md', align, justify, wrap, grow, style, ...props }: Props): ReactElement {
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : space[gap],
+    gap: gap === 'none' ? undefined : space[gap],
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : undefined,

@@ -41,8 +41,8 @@ export const dashboard = {
   },
   targets: {
     title: 'Targets',
-    day: 'Day, {{dates}}',
-    month: 'Month, {{dates}}',
+    day: 'Daily, {{day}}',
+    month: 'Monthly, day {{passed}} of {{days}}',
     progress: '{{total}} of {{amount}}',
     reached: '{{reached}} of {{all}} reached',
     none: 'Set a daily or monthly target for a company, and follow it here.',

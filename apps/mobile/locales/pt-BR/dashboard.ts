@@ -43,8 +43,8 @@ export const dashboard: typeof english = {
   },
   targets: {
     title: 'Metas',
-    day: 'Dia {{dates}}',
-    month: 'Mês, {{dates}}',
+    day: 'Do dia, {{day}}',
+    month: 'Do mês, dia {{passed}} de {{days}}',
     progress: '{{total}} de {{amount}}',
     reached: '{{reached}} de {{all}} atingidas',
     none: 'Defina uma meta diária ou mensal por empresa e acompanhe aqui.',

@@ -1,4 +1,5 @@
-import { completeCnpj, type Company, type Network, type User } from '@ffm/models';
+import { addDays, completeCnpj, type Company, type Network, type PaymentMethod, type User } from '@ffm/models';
+import { localDateAt } from '@/utils/format';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -10,6 +11,13 @@ function company(
 ): Company {
   const cnpj = completeCnpj(`11222333000${index}`);
   return { id, tradeName, legalName: `${tradeName} Ltda`, cnpj, segment: 'Food', establishmentType, active: true };
+}
+
+/** A date in the network's zone, counted from today. */
+export const day = (offset = 0) => addDays(localDateAt(Date.now(), -180), offset);
+
+function sale(companyId: string, daysFromToday: number, total: string, paymentMethod: PaymentMethod = 'pix') {
+  return { companyId, date: day(daysFromToday), total, paymentMethod };
 }
 
 export function freshWorld() {
@@ -37,6 +45,14 @@ export function freshWorld() {
       company('a', 'Company A', 'store', 1),
       company('b', 'Company B', 'drive_thru', 2),
       company('c', 'Company C', 'store', 3),
+    ],
+    sales: [
+      sale('a', 0, '100.00'),
+      sale('a', 0, '50.00', 'cash'),
+      sale('b', 0, '50.00'),
+      sale('c', -1, '30.00'),
+      sale('a', -7, '100.00'),
+      sale('b', -7, '60.00'),
     ],
     /** The sign-in stand-in: with this set, every token is refused with 401. */
     sessionRevoked: false,

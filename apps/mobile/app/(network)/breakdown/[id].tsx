@@ -19,7 +19,7 @@ export default function CompanySales(): ReactElement {
         <>
           <SalesCard dashboard={dashboard} testID="company" />
           {breakdown.companies.length > 0 ? <MixCards breakdown={breakdown} /> : <QuietPeriod />}
-          {dashboard.targets.length > 0 && <TargetsCard targets={dashboard.targets} />}
+          {dashboard.targets.length > 0 && <TargetsCard targets={dashboard.targets} unnamed />}
         </>
       )}
     </DataScreen>
