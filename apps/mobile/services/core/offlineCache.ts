@@ -53,8 +53,6 @@ function serialize({ clientState, ...rest }: PersistedClient): string {
   return JSON.stringify({ ...rest, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: CACHE_KEY, serialize });
-
 const isUnwatched = (query: Query): boolean => query.getObserversCount() === 0;
 
 function dropOldest(): void {
@@ -68,7 +66,8 @@ function dropOldest(): void {
 function wipe(predicate: (query: Query) => boolean): void {
   if (!queryClient.getQueryCache().getAll().some(predicate)) return;
   queryClient.removeQueries({ predicate });
-  void persister.removeClient();
+  // The first removal has just begun a save that holds the others, so this must come after it.
+  setTimeout(() => void AsyncStorage.removeItem(CACHE_KEY));
 }
 
 /** After a change of role or scope, any earlier answer may hold what the user can no longer see. */
@@ -115,6 +114,7 @@ export function closeOfflineCache(): void {
 /** Loads the saved answers of the stored session, then keeps them saved, bounded and within the user's access. */
 export async function openOfflineCache(): Promise<void> {
   closeOfflineCache();
+  const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: CACHE_KEY, serialize });
   // Another version's answers may have another shape.
   const options = { queryClient, persister, buster: Constants.expoConfig?.version };
   // A cache that cannot be read is discarded.
