@@ -54,6 +54,12 @@ export class TestClient {
     return body;
   }
 
+  /** The code with which a call is refused, or nothing if it succeeds. */
+  async refusal(method: string, path: string, body?: any) {
+    const answer = await this.send(method, path, { body });
+    return answer.status >= 300 ? answer.body.code : undefined;
+  }
+
   get = (path: string, query?: any) => this.succeed('GET', path, { query });
   post = (path: string, body: any = {}) => this.succeed('POST', path, { body });
   put = (path: string, body: any) => this.succeed('PUT', path, { body });
