@@ -3,6 +3,7 @@ import type { Locale } from '@ffm/models';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { usePreferences } from '@/stores/preferences';
 import { createFormat } from '@/utils/format';
 import * as en from './en';
@@ -40,6 +41,10 @@ function preferredLanguage(): Locale {
 }
 
 export const i18n = createInstance();
+
+i18n.on('languageChanged', (language) => {
+  if (Platform.OS === 'web') document.documentElement.lang = language;
+});
 
 void i18n.use(initReactI18next).init({
   resources: { en: resourceOf(en), 'pt-BR': resourceOf(ptBR) },

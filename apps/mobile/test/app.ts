@@ -15,7 +15,10 @@ export async function passTime(ms = 50) {
 export async function launchApp(path = '/') {
   cleanup();
   await forgetMemory();
+  const now = Date.now();
   const app = renderRouter('./app', { initialUrl: path });
+  // Rendering resets the fake clock, which a test may have moved.
+  jest.setSystemTime(now);
   await passTime();
   await passTime();
   return app;

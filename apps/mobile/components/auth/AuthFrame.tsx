@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import logo from '@/assets/images/logo.png';
 import { AppButton } from '@/components/buttons/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -33,7 +34,7 @@ export function AuthFrame({ title, children, footer }: Props): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, padding]}>
         <Pile gap="sm" align="center">
-          <Image source={require('@/assets/images/logo.png')} alt="" aria-hidden style={styles.logo} />
+          <Image source={logo} alt="" aria-hidden style={styles.logo} />
           <AppText role="heading" variant="headline" align="center">
             {title ?? t('common.appName')}
           </AppText>

@@ -1,7 +1,7 @@
 import type { Dashboard, SilentUnit } from '@ffm/models';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Sheet } from '@/components/dialogs/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { Pile, Row } from '@/components/ui/Flex';
@@ -51,23 +51,21 @@ function SilentUnits({ units, onClose }: { units: SilentUnit[]; onClose: () => v
       <AppText variant="small" color="soft">
         {t('dashboard.units.silentText', { dates: format.range(range) })}
       </AppText>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.list}>
-        {units.map(({ companyId, name, lastSale }) => (
-          <Pile key={companyId} gap="none" accessible>
-            <AppText strong>{name}</AppText>
-            <AppText variant="small" color="soft">
-              {lastSale
-                ? t('dashboard.units.lastSale', { when: `${format.date(lastSale.date)} ${lastSale.time ?? ''}`.trim() })
-                : t('dashboard.units.noSale')}
-            </AppText>
-          </Pile>
-        ))}
-      </ScrollView>
+
+      {units.map(({ companyId, name, lastSale }) => (
+        <Pile key={companyId} gap="none" accessible>
+          <AppText strong>{name}</AppText>
+          <AppText variant="small" color="soft">
+            {lastSale
+              ? t('dashboard.units.lastSale', { when: `${format.date(lastSale.date)} ${lastSale.time ?? ''}`.trim() })
+              : t('dashboard.units.noSale')}
+          </AppText>
+        </Pile>
+      ))}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.sm },
-  list: { gap: space.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/ui/AppText';
@@ -49,7 +49,18 @@ export function Sheet({ title, onClose, children, tall }: Props): ReactElement {
             </AppText>
             <IconButton icon="close" color="soft" label={t('common.close')} onPress={onClose} />
           </Row>
-          {children}
+          {tall ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -72,6 +83,7 @@ const useStyles = themedStyles((palette) => ({
     ...elevation.high,
   },
   floating: { borderRadius: radius.lg },
+  content: { gap: space.md, padding: 1 },
   tall: { height: 680 },
   header: { marginRight: -space.sm },
 }));

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/buttons/IconButton';
 import { FilterBar } from '@/components/filter/FilterBar';
 import { Pile } from '@/components/ui/Flex';
 import { usePullToRefresh } from '@/hooks/core/usePullToRefresh';
 import type { Loaded } from '@/hooks/core/useServerData';
-import { space } from '@/styles/theme';
+import { space, useIsWide } from '@/styles/theme';
 import { MissingData, OutdatedVeil, RefreshFailure, useFreshnessLine } from './Freshness';
 import { centred, Screen, ScrollBody, type ScreenProps } from './Screen';
 
@@ -25,9 +27,24 @@ export function DataFrame({
   ...screen
 }: DataFrameProps<unknown> & { children: ReactNode }): ReactElement {
   const freshness = useFreshnessLine(query, screen.subtitle);
+  const { t } = useTranslation();
   const { width = 'reading' } = screen;
+  // A mouse cannot pull to refresh.
+  const refreshButton = useIsWide() && filter && (
+    <IconButton icon="refresh" label={t('common.refresh')} onPress={query.refresh} />
+  );
   return (
-    <Screen {...screen} subtitle={filter ? freshness : screen.subtitle} asOf={query.updatedAt}>
+    <Screen
+      {...screen}
+      subtitle={filter ? freshness : screen.subtitle}
+      actions={
+        <>
+          {refreshButton}
+          {screen.actions}
+        </>
+      }
+      asOf={query.updatedAt}
+    >
       {filter && <FilterBar width={width} periodOnly={filter === 'period'} />}
       {toolbar ? (
         <Pile gap="xs" style={[styles.toolbar, centred(width)]}>

@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { askToConfirm } from '@/stores/overlays';
 
 /** Asks before the user leaves a screen with unsaved changes. */
@@ -16,4 +18,12 @@ export function useDiscardQuestion(unsaved: boolean): void {
     });
     if (discard) navigation.dispatch(data.action);
   });
+
+  // A browser asks in its own words before it reloads or closes the page.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !unsaved) return;
+    const hold = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', hold);
+    return () => window.removeEventListener('beforeunload', hold);
+  }, [unsaved]);
 }
