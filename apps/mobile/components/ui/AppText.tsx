@@ -63,5 +63,6 @@ const variants = StyleSheet.create({
 const styles = StyleSheet.create({
   strong: { fontFamily: fonts.semibold },
   figures: { fontVariant: ['tabular-nums'] },
-  grow: { flex: 1 },
+  // Without a least width, a browser lets one long word widen the row.
+  grow: { flex: 1, minWidth: 0 },
 });
