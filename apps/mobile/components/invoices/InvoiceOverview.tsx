@@ -27,13 +27,15 @@ export function InvoiceOverview({ invoice, onShowPrices }: Props): ReactElement 
   const rises = countPriceRises(invoice);
   return (
     <Pile gap="sm">
-      <Row wrap align="flex-start" justify="space-between">
-        <InvoiceAmount invoice={invoice} large />
+      <Row wrap align="flex-start">
+        <Pile gap="none" style={styles.amount}>
+          <InvoiceAmount invoice={invoice} large />
+          <AppText variant="small" color="soft">
+            {joinPresent([format.date(invoice.issueDate), nameOf(invoice.companyId)], ' · ')}
+          </AppText>
+        </Pile>
         <InvoicePills invoice={invoice} />
       </Row>
-      <AppText variant="small" color="soft" style={styles.company}>
-        {joinPresent([format.date(invoice.issueDate), nameOf(invoice.companyId)], ' · ')}
-      </AppText>
       {correction && (
         <Notice icon="create-outline" text={t('invoices.correctionNotice', { text: correction.text ?? '' })} />
       )}
@@ -50,7 +52,11 @@ export function InvoiceOverview({ invoice, onShowPrices }: Props): ReactElement 
             tone="warning"
             icon="trending-up"
             text={t('invoices.priceRises', { count: rises, number: format.number(rises) })}
-          />
+          >
+            <AppText variant="small" color="warning" strong>
+              {t('invoices.comparePrices')}
+            </AppText>
+          </Notice>
         </Tappable>
       )}
     </Pile>
@@ -58,5 +64,5 @@ export function InvoiceOverview({ invoice, onShowPrices }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  company: { marginTop: -6 },
+  amount: { flexGrow: 1, flexBasis: 220 },
 });

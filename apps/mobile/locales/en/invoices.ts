@@ -1,7 +1,7 @@
 export const invoices = {
   title: 'Received invoices',
   import: 'Import XML',
-  search: 'Issuer, CNPJ, number or key',
+  search: 'Issuer, CNPJ, no., key',
   statusFilter: 'Status',
   anyStatus: 'Any status',
   numbered: 'No. {{number}} · series {{series}}',
@@ -33,6 +33,7 @@ export const invoices = {
     reader: 'Choose another period. An administrator or a controller imports the XML files.',
     noMatch: 'No invoice matches',
     noMatchText: 'The search covers only the chosen period and companies.',
+    widen: 'Show the last 12 months',
     clear: 'Clear search and status',
   },
   invoice: 'NF-e',
@@ -68,6 +69,7 @@ export const invoices = {
   correctionNotice: 'Correction letter in force: {{text}}',
   priceRises_one: '{{number}} item costs more than last time',
   priceRises_other: '{{number}} items cost more than last time',
+  comparePrices: 'Compare the prices',
   warnings: {
     items_total_mismatch: 'The items add up to {{computed}}, but the invoice states {{stated}} in products.',
     invoice_total_mismatch: "Products, costs and taxes add up to {{computed}}, but the invoice's total is {{stated}}.",
@@ -82,7 +84,7 @@ export const invoices = {
     other: 'Event {{type}}',
     standing: 'In force',
     replaced: 'Replaced',
-    protocol: 'Protocol {{number}}',
+    protocol: 'Protocol\u00a0{{number}}',
     source:
       'Status and events come from the imported files, not from SEFAZ. To confirm them, look the access key up on the NF-e portal.',
   },
@@ -90,7 +92,7 @@ export const invoices = {
     explanation: 'Against the last price that your companies paid this supplier for the same code and unit.',
     now: 'This invoice',
     before: 'Last paid, {{date}}',
-    first: 'No earlier purchase',
+    first: 'No earlier price to compare',
     empty: 'Nothing to compare yet',
     emptyText: 'Prices are compared once your companies have an earlier purchase of these items from this supplier.',
   },

@@ -3,7 +3,7 @@ import type { invoices as english } from '../en/invoices';
 export const invoices: typeof english = {
   title: 'Notas recebidas',
   import: 'Importar XML',
-  search: 'Emitente, CNPJ, nº ou chave',
+  search: 'Nome, CNPJ, nº, chave',
   statusFilter: 'Situação',
   anyStatus: 'Todas as situações',
   numbered: 'Nº {{number}} · série {{series}}',
@@ -35,6 +35,7 @@ export const invoices: typeof english = {
     reader: 'Escolha outro período. Os arquivos XML são importados por um administrador ou controller.',
     noMatch: 'Nenhuma nota encontrada',
     noMatchText: 'A busca considera apenas o período e as empresas escolhidos.',
+    widen: 'Ver os últimos 12 meses',
     clear: 'Limpar busca e situação',
   },
   invoice: 'NF-e',
@@ -70,6 +71,7 @@ export const invoices: typeof english = {
   correctionNotice: 'Carta de correção em vigor: {{text}}',
   priceRises_one: '{{number}} item mais caro que na última compra',
   priceRises_other: '{{number}} itens mais caros que na última compra',
+  comparePrices: 'Comparar os preços',
   warnings: {
     items_total_mismatch: 'Os itens somam {{computed}}, mas a nota informa {{stated}} em produtos.',
     invoice_total_mismatch: 'Produtos, despesas e tributos somam {{computed}}, mas o total da nota é {{stated}}.',
@@ -84,7 +86,7 @@ export const invoices: typeof english = {
     other: 'Evento {{type}}',
     standing: 'Em vigor',
     replaced: 'Substituída',
-    protocol: 'Protocolo {{number}}',
+    protocol: 'Protocolo\u00a0{{number}}',
     source:
       'A situação e os eventos vêm dos arquivos importados, não da SEFAZ. Para confirmá-los, consulte a chave de acesso no portal da NF-e.',
   },
@@ -92,7 +94,7 @@ export const invoices: typeof english = {
     explanation: 'Em relação ao último preço que suas empresas pagaram a este fornecedor pelo mesmo código e unidade.',
     now: 'Nesta nota',
     before: 'Última compra, {{date}}',
-    first: 'Sem compra anterior',
+    first: 'Sem preço anterior para comparar',
     empty: 'Ainda não há o que comparar',
     emptyText: 'Os preços são comparados quando suas empresas têm uma compra anterior destes itens neste fornecedor.',
   },

@@ -1,6 +1,11 @@
+const FRAME_ID = 'print-frame';
+
 /** In a browser expo-print ignores its HTML and prints the app, so the page goes into a frame that is printed alone. */
 export async function printPage(html: string): Promise<void> {
+  // Not every browser says when its dialog has closed.
+  document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
+  frame.id = FRAME_ID;
   frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
   frame.setAttribute('aria-hidden', 'true');
   frame.tabIndex = -1;

@@ -13,6 +13,8 @@ export const ITEM_HEADINGS = {
   code: 'CÓDIGO',
   description: 'DESCRIÇÃO DO PRODUTO / SERVIÇO',
   ncm: 'NCM/SH',
+  shortCode: 'CÓD.',
+  shortNcm: 'NCM',
   cfop: 'CFOP',
   unit: 'UN',
   quantity: 'QUANT.',

@@ -2,12 +2,11 @@ import type { InvoiceStatus } from '@ffm/models';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppButton } from '@/components/buttons/AppButton';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { InvoiceSearch } from '@/components/invoices/InvoiceSearch';
 import { InvoiceTotals } from '@/components/invoices/InvoiceTotals';
+import { NoInvoices } from '@/components/invoices/NoInvoices';
 import { ListScreen } from '@/components/layout/ListScreen';
-import { EmptyState } from '@/components/ui/States';
 import { useCan } from '@/hooks/core/useAccess';
 import { useCompanyChoices } from '@/hooks/core/useCompanies';
 import { useSettled } from '@/hooks/core/useSettled';
@@ -31,19 +30,6 @@ export default function InvoicesTab(): ReactElement {
     setStatus(undefined);
   }
 
-  const empty =
-    settledSearch.trim() || status ? (
-      <EmptyState icon="search" title={t('invoices.empty.noMatch')} text={t('invoices.empty.noMatchText')}>
-        <AppButton variant="outline" label={t('invoices.empty.clear')} onPress={showAll} />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon="document-text-outline"
-        title={t('invoices.empty.title')}
-        text={t(canImport ? 'invoices.empty.importer' : 'invoices.empty.reader')}
-      />
-    );
-
   return (
     <ListScreen
       title={t('invoices.title')}
@@ -53,7 +39,7 @@ export default function InvoicesTab(): ReactElement {
       items={({ items }) => items}
       keyOf={({ id }) => id}
       renderItem={(invoice) => <InvoiceCard invoice={invoice} companyName={nameOf(invoice.companyId)} />}
-      empty={empty}
+      empty={<NoInvoices onShowAll={settledSearch.trim() || status ? showAll : undefined} />}
       add={canImport && { label: t('invoices.import'), icon: 'cloud-upload-outline', onPress: openImports }}
     />
   );

@@ -85,10 +85,15 @@ function AccessKey({ header: { accessKey, keyGroups }, onPaper }: Props): ReactE
 
   return (
     <View style={[sheet.box, sheet.fill, styles.key]}>
-      <Tappable aria-label={t('invoices.barcode.enlarge')} onPress={() => setEnlarged(true)} style={styles.bars}>
-        <Bars barcode={barcode} width="100%" height={48} />
+      <Tappable aria-label={t('invoices.barcode.enlarge')} onPress={() => setEnlarged(true)}>
+        <Row style={styles.barsRow}>
+          <View style={[sheet.fill, styles.bars]}>
+            <Bars barcode={barcode} width="100%" height={48} />
+          </View>
+          <Icon name="expand-outline" />
+        </Row>
       </Tappable>
-      <Tappable aria-label={`${t('invoices.key.copy')} ${keyGroups.join(' ')}`} onPress={copy} style={styles.keyBox}>
+      <Tappable onPress={copy} style={styles.keyBox}>
         <Row>
           <View style={sheet.fill}>
             <AppText variant="caption" color="soft" style={onPaper ? sheet.paperLabel : sheet.label}>
@@ -98,7 +103,9 @@ function AccessKey({ header: { accessKey, keyGroups }, onPaper }: Props): ReactE
               {grouped}
             </AppText>
           </View>
-          <Icon name="copy-outline" size={onPaper ? 16 : 20} />
+          <View role="img" aria-label={t('invoices.key.copy')}>
+            <Icon name="copy-outline" />
+          </View>
         </Row>
       </Tappable>
       <AppText variant="caption" color="soft" align="center" style={[sheet.label, styles.lookUp]}>
@@ -133,6 +140,7 @@ const useStyles = themedStyles((palette) => ({
   name: { width: 112 },
   direction: { paddingHorizontal: space.xs + 2, borderWidth: 1, borderColor: palette.text },
   key: { paddingHorizontal: 0, paddingVertical: 0 },
+  barsRow: { paddingRight: space.sm },
   bars: { paddingVertical: space.sm, backgroundColor: barcodeColors.ground },
   keyBox: {
     paddingHorizontal: space.sm,

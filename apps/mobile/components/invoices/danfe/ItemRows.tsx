@@ -89,8 +89,8 @@ function TaxTable({ taxes }: { taxes: DanfeItemTax[] }): ReactElement {
 export function StackedItem({ item }: { item: DanfeItem }): ReactElement {
   const sheet = useSheetStyles();
   const codes = [
-    [ITEM_HEADINGS.code, item.code],
-    [ITEM_HEADINGS.ncm, item.ncm],
+    [ITEM_HEADINGS.shortCode, item.code],
+    [ITEM_HEADINGS.shortNcm, item.ncm],
     [item.situation.label, item.situation.value],
     [ITEM_HEADINGS.cfop, item.cfop],
   ];
@@ -128,6 +128,6 @@ export function StackedItem({ item }: { item: DanfeItem }): ReactElement {
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: space.xs },
   stacked: { paddingVertical: space.sm },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
   taxes: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.xs },
 });

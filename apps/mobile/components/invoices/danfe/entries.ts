@@ -14,12 +14,16 @@ export interface SizedColumn extends DanfeColumn {
   width: number;
 }
 
+export interface SizedField extends DanfeField {
+  leastWidth: number;
+}
+
 /** One band of the sheet. The sheet is a flat list of them, so that only those in view are drawn. */
 export type SheetEntry =
   | { type: 'identity'; header: DanfeHeader }
   | { type: 'mark'; mark: DanfeMark }
   | { type: 'title'; title: string }
-  | { type: 'fields'; fields: DanfeField[] }
+  | { type: 'fields'; fields: SizedField[] }
   | { type: 'headings'; columns: SizedColumn[] }
   | { type: 'tableItem'; item: DanfeItem; columns: SizedColumn[] }
   | { type: 'stackedItem'; item: DanfeItem };
@@ -32,17 +36,18 @@ export interface SheetRoom {
 
 const LEAST_PAPER_WIDTH = 720;
 const LEAST_DESCRIPTION_WIDTH = 150;
+const LEAST_FIELD_WIDTH = 100;
 
-// The width of a digit or an ordinary capital in each style, and of a box's padding and rule.
+// The width of a digit in each style, and of a box's padding and rule.
 const FIELD_CHARACTER = 9.1;
 const FIELD_PADDING = 18;
 const CELL_CHARACTER = 7.4;
-const HEADING_CHARACTER = 7.3;
+const HEADING_CHARACTER = 6.6;
 const CELL_PADDING = 10;
 
 function widthOf(text: string, character: number): number {
-  const narrow = text.match(/[ .,:/-]/g)?.length ?? 0;
-  return (text.length - narrow / 2) * character;
+  const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  return (text.length - 0.5 * count(/[ .,:/I-]/g) + 0.17 * count(/[A-Z]/g) + 0.4 * count(/[MWmw]/g)) * character;
 }
 
 /** Whether the boxes can stand as they do on paper. */
@@ -50,21 +55,33 @@ export function fitsPaperLayout({ width, fontScale }: SheetRoom): boolean {
   return width >= LEAST_PAPER_WIDTH * fontScale;
 }
 
+/** Even an empty box keeps room for two characters. */
+function boxWidth({ value }: DanfeField, { fontScale }: SheetRoom): number {
+  return widthOf(value.padEnd(2, '0'), FIELD_CHARACTER) * fontScale + FIELD_PADDING;
+}
+
 /** A row of the paper form on a phone: empty boxes go, short ones stand in pairs, and the rest take a line each. */
-function reflow(fields: DanfeField[], { width, fontScale }: SheetRoom): DanfeField[][] {
-  const isShort = ({ value, look }: DanfeField): boolean =>
-    look !== 'total' && widthOf(value, FIELD_CHARACTER) * fontScale + FIELD_PADDING <= width / 2;
+function reflow(fields: DanfeField[], room: SheetRoom): SizedField[][] {
+  const isShort = (field: DanfeField): boolean => field.look !== 'total' && boxWidth(field, room) <= room.width / 2;
   const rows: DanfeField[][] = [];
   for (const field of fields.filter(({ value }) => value !== '')) {
     const last = rows.at(-1);
     if (last?.length === 1 && last.every(isShort) && isShort(field)) last.push(field);
     else rows.push([field]);
   }
-  return rows.map((row) => row.map((field) => ({ ...field, share: 100 / row.length })));
+  return rows.map((row) => row.map((field) => ({ ...field, share: 100 / row.length, leastWidth: 0 })));
 }
 
 function fieldEntries(rows: DanfeField[][], room: SheetRoom): SheetEntry[] {
-  const laidOut = fitsPaperLayout(room) ? rows : rows.flatMap((row) => reflow(row, room));
+  const laidOut = rows.flatMap((row) => {
+    // A figure, a date or a code must not break, so its box takes room from its neighbours.
+    const sized = row.map((field) => ({
+      ...field,
+      leastWidth: /\s/.test(field.value) ? LEAST_FIELD_WIDTH : boxWidth(field, room),
+    }));
+    const fits = fitsPaperLayout(room) && sized.reduce((sum, field) => sum + field.leastWidth, 0) < room.width - 2;
+    return fits ? [sized] : reflow(row, room);
+  });
   return laidOut.map((fields) => ({ type: 'fields', fields }));
 }
 
