@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { documentOf } from '../../test/documents';
+import { fixture } from '../../test/fixtures';
 import { describeDanfe, itemColumns } from './index';
 import { writeDecimal } from './notation';
 
@@ -8,6 +9,10 @@ const itemsOf = (danfe) => danfe.blocks.find((block) => block.kind === 'items').
 const boxes = (rows) => Object.fromEntries(rows.flat().map(({ label, value }) => [label, value]));
 const boxesOf = (danfe, title) => boxes(danfe.blocks.find((block) => block.title.startsWith(title)).rows);
 const withReply = (code) => (xml) => xml.replace('<cStat>100<', `<cStat>${code}<`);
+
+test('the document that the app’s tests draw is the one that the reader gives', () => {
+  expect(JSON.parse(fixture('base.json').toString())).toEqual(documentOf('base.xml'));
+});
 
 describe('blocks', () => {
   const full = danfeOf('every-block.xml');
