@@ -1,4 +1,4 @@
-import { toCentavos, type AnnualComparison, type Money } from '@ffm/models';
+import { fractionOf, monthOf, toCentavos, type AnnualComparison, type Money } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SeriesChart } from '@/components/charts/SeriesChart';
@@ -33,27 +33,36 @@ export function AnnualSales({ report }: { report: AnnualComparison }): ReactElem
       value: shown(labels.b, b),
       compared: shown(labels.a, a),
       delta,
-      isEmpty: toCentavos(a) === 0 && toCentavos(b) === 0,
+      // A month under way would read as a fall against a whole one.
+      isOver: [labels.a, labels.b].every((year) => monthOf(startIn(year)).to < today),
+      centavos: { a: toCentavos(a), b: toCentavos(b) },
     };
   });
+  const over = months.filter(({ isOver }) => isOver);
+  const sumOf = (side: 'a' | 'b'): number => over.reduce((sum, { centavos }) => sum + centavos[side], 0);
+  const last = over.at(-1);
+  const change = last && {
+    label: over.length === months.length ? t('bi.change') : t('bi.changeUpTo', { month: last.label }),
+    delta: fractionOf(sumOf('b') - sumOf('a'), sumOf('a')),
+  };
 
   return (
     <>
-      <SideBySide labels={labels} comparison={report} />
-      {(labels.a === thisYear || labels.b === thisYear) && (
+      <SideBySide labels={labels} figures={report} change={change} />
+      {over.length < months.length && (
         <Notice text={t('bi.yearUnderWay', { year: thisYear, day: format.day(today) })} />
       )}
       <TitledCard title={t('bi.byMonth')} icon="bar-chart-outline">
         <SeriesChart name={labels.b} comparedName={labels.a} points={months} />
       </TitledCard>
       <Card>
-        {months.map(({ title, value, compared, delta, isEmpty }) => (
+        {months.map(({ title, value, compared, delta, isOver, centavos }) => (
           <Pile key={title} gap="xs">
             <Row>
               <AppText strong grow>
                 {title}
               </AppText>
-              {value !== null && compared !== null && !isEmpty && <ChangePill change={delta} />}
+              {isOver && (centavos.a !== 0 || centavos.b !== 0) && <ChangePill change={delta} />}
             </Row>
             <ValueRow label={labels.a} value={format.money(compared)} />
             <ValueRow label={labels.b} value={format.money(value)} />

@@ -1,6 +1,7 @@
-import { toCentavos, type PeriodComparison, type SalesFigures } from '@ffm/models';
+import { toCentavos, type SalesFigures } from '@ffm/models';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ChangePill } from '@/components/data/ChangePill';
 import { ValueRow } from '@/components/data/ValueRow';
 import { AppText } from '@/components/ui/AppText';
@@ -32,7 +33,7 @@ export function OwnDates({ labels, picker }: OwnDatesProps): ReactElement {
       <AppText variant="caption" color="soft">
         {t('bi.ownDates')}
       </AppText>
-      <Row wrap gap="none" style={{ columnGap: space.sm }}>
+      <Row wrap gap="none" style={styles.chips}>
         {SIDES.map((side) => (
           <Chip key={side} kind="menu" label={`${side.toUpperCase()}: ${labels[side]}`} onPress={() => setOpen(side)} />
         ))}
@@ -42,31 +43,32 @@ export function OwnDates({ labels, picker }: OwnDatesProps): ReactElement {
   );
 }
 
-export function SideBySide({
-  labels,
-  comparison,
-}: {
+interface SideBySideProps {
   labels: Sides<string>;
-  comparison: PeriodComparison;
-}): ReactElement {
+  figures: Sides<SalesFigures>;
+  /** Left out where the two cannot be compared yet. */
+  change?: { label: string; delta: number | null };
+}
+
+export function SideBySide({ labels, figures, change }: SideBySideProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Card>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         {SIDES.map((side) => {
-          const { total, tickets, averageTicket } = comparison[side];
-          const figures = [
+          const { total, tickets, averageTicket } = figures[side];
+          const lines = [
             [t('reports.sales'), format.money(total)],
             [t('dashboard.tickets'), format.number(tickets)],
             [t('dashboard.averageTicket'), format.money(averageTicket)],
           ];
           return (
-            <Pile key={side} gap="sm" grow>
+            <Pile key={side} gap="sm" style={styles.side}>
               <AppText role="heading" color="primary" strong>
                 {labels[side]}
               </AppText>
-              {figures.map(([label, value]) => (
+              {lines.map(([label, value]) => (
                 <Pile key={label} gap="none" accessible>
                   <AppText variant="caption" color="soft">
                     {label}
@@ -80,7 +82,13 @@ export function SideBySide({
           );
         })}
       </Row>
-      <ValueRow label={t('bi.change')} value={<ChangePill change={comparison.delta} />} />
+      {change && <ValueRow label={change.label} value={<ChangePill change={change.delta} />} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { columnGap: space.sm },
+  // Sized by content, so that a long total never breaks in the middle.
+  side: { flexGrow: 1 },
+});

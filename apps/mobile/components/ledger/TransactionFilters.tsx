@@ -16,7 +16,7 @@ interface Props {
 export function TransactionFilters({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const accounts = [{ value: '', label: t('ledger.list.allAccounts') }, ...useAccountChoices()];
+  const accounts = useAccountChoices();
   const accountId = value.accountId ?? '';
   return (
     <Row gap="xs" justify="space-between">
@@ -39,7 +39,7 @@ export function TransactionFilters({ value, onChange }: Props): ReactElement {
       {open && (
         <ChoiceSheet
           title={t('ledger.entry.account')}
-          options={accounts}
+          options={[{ value: '', label: t('ledger.list.allAccounts') }, ...accounts]}
           value={accountId}
           onChange={(chosen) => onChange({ ...value, accountId: chosen || undefined })}
           onClose={() => setOpen(false)}

@@ -7,8 +7,8 @@ export const reports = {
   hourly: {
     hour: '{{hour}}h',
     slot: '{{hour}}h–{{next}}h',
-    busiest: 'Busiest hour, {{slot}}',
-    noTimeSales: 'With no time, not in the chart',
+    busiest: 'Peak, {{slot}}',
+    noTimeSales: 'With no time',
     noTime: 'No time',
     byHour: 'By hour',
     byTerminal: 'By terminal',

@@ -23,7 +23,7 @@ export const ledger: typeof english = {
     recordedSalesNote: 'Vêm dos PDVs, para comparar com as receitas. Não entram no resultado.',
   },
   list: {
-    allAccounts: 'Conta: todas',
+    allAccounts: 'Todas as contas',
     all: 'Todos',
     credit: 'Créditos',
     debit: 'Débitos',

@@ -9,8 +9,8 @@ export const reports: typeof english = {
   hourly: {
     hour: '{{hour}}h',
     slot: '{{hour}}h–{{next}}h',
-    busiest: 'Horário de pico, {{slot}}',
-    noTimeSales: 'Sem horário, fora do gráfico',
+    busiest: 'Pico, {{slot}}',
+    noTimeSales: 'Sem horário',
     noTime: 'Sem horário',
     byHour: 'Por hora',
     byTerminal: 'Por PDV',

@@ -44,7 +44,11 @@ export default function BetweenScreen(): ReactElement {
       {(report) =>
         hasSales(report.a) || hasSales(report.b) ? (
           <>
-            <SideBySide labels={{ a: t('bi.range.a'), b: t('bi.range.b') }} comparison={report} />
+            <SideBySide
+              labels={{ a: t('bi.range.a'), b: t('bi.range.b') }}
+              figures={report}
+              change={{ label: t('bi.change'), delta: report.delta }}
+            />
             {days.a !== days.b && <Notice text={t('bi.unequalRanges', days)} />}
           </>
         ) : (
