@@ -16,6 +16,8 @@ export interface ChartPoint {
   /** Null draws nothing, as for an hour that has not come. */
   value: Money | null;
   compared?: Money | null;
+  /** Names `compared` in the readout. It defaults to the name of its series. */
+  comparedTitle?: string;
 }
 
 const AXIS_WIDTH = 48;

@@ -68,7 +68,7 @@ export function SeriesChart({ name, comparedName, points, height = 140 }: Props)
               <View style={styles.dash} />
               <View style={[styles.dash, styles.secondDash]} />
               <AppText variant="caption" color="soft">
-                {point ? `${comparedName}: ${format.money(point.compared)}` : comparedName}
+                {point ? `${point.comparedTitle ?? comparedName}:  ${format.money(point.compared)}` : comparedName}
               </AppText>
             </Row>
           ) : null}

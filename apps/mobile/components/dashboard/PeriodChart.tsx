@@ -46,6 +46,10 @@ export function PeriodChart({
           ...namesOf(point, chart, format),
           value: point.total,
           compared: compared ? point.baselineTotal : null,
+          comparedTitle:
+            point.baselineDate && point.hour === null
+              ? namesOf({ ...point, date: point.baselineDate }, chart, format).title
+              : undefined,
         }))}
         height={height}
       />

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ChangePill } from '@/components/data/ChangePill';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Pile, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useFormat } from '@/hooks/core/useFormat';

@@ -35,14 +35,14 @@ export function FilterBar({ width = 'reading', periodOnly }: Props): ReactElemen
   return (
     <View testID="filter-bar" style={styles.panel}>
       <View style={[styles.rows, centred(width), wide && styles.oneRow]}>
-        <Row role="radiogroup" aria-label={t('filter.period')} gap="xs" style={wide && styles.widePresets}>
+        <Row role="radiogroup" aria-label={t('filter.period')} gap="xs" wrap style={wide && styles.widePresets}>
           {[...presets, 'custom' as const].map((preset) => (
             <Chip
               key={preset}
               label={t(`filter.presets.${preset}`)}
               selected={filter.period.preset === preset}
               onPress={() => (preset === 'custom' ? setOpen('range') : filter.change({ period: { preset } }))}
-              style={styles.preset}
+              grow
             />
           ))}
         </Row>
@@ -99,7 +99,7 @@ const useStyles = themedStyles((palette) => ({
   rows: { paddingHorizontal: space.lg, paddingTop: space.xs },
   oneRow: { flexDirection: 'row', gap: space.xxl, paddingBottom: space.xs },
   widePresets: { width: 400 },
-  preset: { flexGrow: 1 },
+
   tucked: { marginTop: -space.xs },
   shrink: { flexShrink: 1 },
 }));

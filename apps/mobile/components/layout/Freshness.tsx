@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { ErrorState, LoadingState } from '@/components/ui/States';
 import { Tappable } from '@/components/ui/Tappable';
 import { useFormat } from '@/hooks/core/useFormat';
 import type { Loaded } from '@/hooks/core/useServerData';
-import { space } from '@/styles/theme';
+import { space, usePalette } from '@/styles/theme';
 import { isUnreachable } from '@/utils/errors';
 
 type Props = { query: Loaded<unknown> };
@@ -34,12 +36,13 @@ export function useFreshnessLine({ updatedAt }: Loaded<unknown>, subtitle?: stri
   const format = useFormat();
   const updated = updatedAt === undefined ? undefined : t('common.lastUpdated', { time: format.moment(updatedAt) });
   // A space keeps the line's height while there is nothing to say.
-  return [updated, subtitle].filter(Boolean).join(' · ') || ' ';
+  return [updated, subtitle].filter(Boolean).join(' · ') || '\u00a0';
 }
 
 /** Fades the previous filter's figures, and hides them from screen readers, until the new ones come. */
 export function OutdatedVeil({ query: { outdated }, children }: Props & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { primary } = usePalette();
   return (
     <View aria-busy={outdated} style={styles.fill}>
       <View
@@ -51,10 +54,14 @@ export function OutdatedVeil({ query: { outdated }, children }: Props & { childr
       </View>
       {outdated && (
         <View style={styles.cover}>
-          <LoadingState />
-          <AppText variant="small" align="center" strong>
-            {t('common.loading')}
-          </AppText>
+          <Card>
+            <Row>
+              <ActivityIndicator aria-hidden color={primary} />
+              <AppText variant="small" strong>
+                {t('common.loading')}
+              </AppText>
+            </Row>
+          </Card>
         </View>
       )}
     </View>
@@ -64,5 +71,5 @@ export function OutdatedVeil({ query: { outdated }, children }: Props & { childr
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   faded: { opacity: 0.25 },
-  cover: { position: 'absolute', top: space.xxxl, left: 0, right: 0, pointerEvents: 'none' },
+  cover: { position: 'absolute', top: space.xxxl, left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+
 import { radius, space, themedStyles } from '@/styles/theme';
 import { AppText } from './AppText';
 import { Row } from './Flex';
@@ -14,7 +14,8 @@ interface Props {
   icon?: IconName;
   /** `choice` is one of a group, `removable` shows a cross, and `menu` opens a list. */
   kind?: 'choice' | 'removable' | 'menu';
-  style?: StyleProp<ViewStyle>;
+  /** Shares its row's width with its neighbours. */
+  grow?: boolean;
 }
 
 export function Chip({
@@ -23,7 +24,7 @@ export function Chip({
   icon,
   kind = 'choice',
   selected = kind === 'removable',
-  style,
+  grow,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -34,9 +35,9 @@ export function Chip({
       aria-checked={kind === 'choice' ? selected : undefined}
       aria-label={kind === 'removable' ? t('common.removeNamed', { name: label }) : label}
       onPress={onPress}
-      style={[styles.target, style]}
+      style={[styles.target, grow && styles.grow]}
     >
-      <Row gap="xs" justify="center" style={[styles.chip, selected && styles.selected]}>
+      <Row gap="xs" justify="center" style={[styles.chip, grow && styles.snug, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="small" color={color} strong numberOfLines={1} style={styles.target}>
           {label}
@@ -49,6 +50,7 @@ export function Chip({
 
 const useStyles = themedStyles((palette) => ({
   target: { flexShrink: 1 },
+  grow: { flexGrow: 1 },
   chip: {
     minHeight: 32,
     paddingHorizontal: space.sm,
@@ -57,5 +59,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.primarySoft,
     backgroundColor: palette.surface,
   },
+  snug: { paddingHorizontal: space.xs },
   selected: { borderColor: palette.primary, backgroundColor: palette.primary },
 }));

@@ -8,7 +8,7 @@ export const dashboard = {
     same_weekday: 'vs. {{weekday}}, {{dates}}',
     previous_month: 'vs. the month before, {{dates}}',
     previous_range: 'vs. the period before, {{dates}}',
-    whole: '{{previous}} then',
+    whole: 'Total then: {{previous}}',
     upToHour: 'Up to {{time}}: {{current}} against {{previous}}',
     upToHourOfDay: 'Up to {{day}} at {{time}}: {{current}} against {{previous}}',
     upToDay: 'Up to {{day}}: {{current}} against {{previous}}',
@@ -65,6 +65,6 @@ export const dashboard = {
     companies: 'Companies with sales',
     bySegment: 'By segment',
     byPaymentMethod: 'By payment method',
-    average: 'average {{amount}}',
+    average: 'average\u00a0{{amount}}',
   },
 };

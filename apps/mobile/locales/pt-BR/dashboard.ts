@@ -10,7 +10,7 @@ export const dashboard: typeof english = {
     same_weekday: 'vs. {{weekday}}, {{dates}}',
     previous_month: 'vs. mês anterior, {{dates}}',
     previous_range: 'vs. período anterior, {{dates}}',
-    whole: 'Antes: {{previous}}',
+    whole: 'Total na ocasião: {{previous}}',
     upToHour: 'Até {{time}}: {{current}} contra {{previous}}',
     upToHourOfDay: 'Até {{day}} às {{time}}: {{current}} contra {{previous}}',
     upToDay: 'Até {{day}}: {{current}} contra {{previous}}',
@@ -67,6 +67,6 @@ export const dashboard: typeof english = {
     companies: 'Empresas com vendas',
     bySegment: 'Por segmento',
     byPaymentMethod: 'Por forma de pagamento',
-    average: 'médio {{amount}}',
+    average: 'média\u00a0{{amount}}',
   },
 };
