@@ -11,6 +11,7 @@ const WINDOW_MS = 15 * MINUTE_MS;
 const LIMITS = {
   password: { both: 5, email: 50, address: 100 },
   reset: { both: 3, email: 5, address: 20 },
+  invite: { both: 3, email: 5, address: 100 },
 };
 
 export type Attempt = Pick<Tables['auth_attempts'], 'kind' | 'email_hash' | 'address_hash'>;

@@ -28,7 +28,7 @@ export function inviteLetter(locale: Locale, { inviter, network, url, code }: In
       )
     : letter(
         `Convite para ${network}`,
-        `${inviter} convidou você para ${network} no Franchise Financial Management. Abra este link para participar:`,
+        `${inviter} convidou você para ${network} no Gestão de Franquias. Abra este link para participar:`,
         url,
         `No aplicativo, você também pode digitar este código: ${code}`,
         `O convite vale uma vez, para este e-mail, por ${INVITE_DAYS} dias.`,
@@ -45,7 +45,7 @@ export function resetLetter(locale: Locale, url: string): Letter {
       )
     : letter(
         'Redefina sua senha',
-        'Abra este link para escolher uma nova senha no Franchise Financial Management:',
+        'Abra este link para escolher uma nova senha no Gestão de Franquias:',
         url,
         `Ele vale uma vez, por ${RESET_MINUTES} minutos. Se você não fez o pedido, ignore esta mensagem.`,
       );

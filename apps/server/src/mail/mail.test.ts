@@ -77,3 +77,10 @@ test('reset mail cannot flood an address', async () => {
   const answers = await Promise.all(Array.from({ length: 5 }, () => forgot('flooded@example.com')));
   expect(answers.map(({ status }) => status).sort()).toEqual([204, 204, 204, 429, 429]);
 });
+
+test('nor can invites, which past the limit are only shared from the app', async () => {
+  const { admin } = await createNetwork(server.url);
+  const invite = () => admin.post('/members', { email: 'pestered@example.com', role: 'manager', companyIds: [] });
+  for (const mailed of [true, true, true, false]) expect(await invite()).toMatchObject({ mailed, status: 'pending' });
+  expect(lettersTo('pestered@example.com')).toHaveLength(3);
+});

@@ -28,7 +28,7 @@ export interface AccountTables {
   password_resets: { user_id: string; hash: string; expires_at: Timestamp };
   auth_attempts: {
     id: string;
-    kind: 'password' | 'reset';
+    kind: 'password' | 'reset' | 'invite';
     email_hash: string;
     address_hash: string;
     expires_at: Timestamp;
