@@ -1,4 +1,4 @@
-import { authEndpoints, RESET_MINUTES } from '@ffm/models';
+import { RESET_MINUTES } from '@ffm/models';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +6,8 @@ import { AuthFrame } from '@/components/auth/AuthFrame';
 import { EmailField, SubmitRow } from '@/components/auth/fields';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Notice } from '@/components/ui/Notice';
-import { useAuthOptions } from '@/hooks/auth/useAuthOptions';
-import { useSchemaForm, useSubmit } from '@/hooks/core/useSchemaForm';
-import { signInService } from '@/services/entities/accounts';
+import { useResetRequestForm } from '@/hooks/auth/useAuthForms';
+import { useAuthOptions } from '@/hooks/auth/useServer';
 
 export default function ForgotPassword(): ReactElement {
   const { t } = useTranslation();
@@ -26,11 +25,7 @@ export default function ForgotPassword(): ReactElement {
 function LinkRequest(): ReactElement {
   const { t } = useTranslation();
   const [sentTo, setSentTo] = useState<string>();
-  const form = useSchemaForm(authEndpoints.forgotPassword.body, { email: '' });
-  const submission = useSubmit({
-    form,
-    onSubmit: (body) => signInService.forgotPassword({ body }).then(() => setSentTo(body.email)),
-  });
+  const { form, submission } = useResetRequestForm(setSentTo);
   if (sentTo) return <Notice tone="success" text={t('auth.forgot.sent', { email: sentTo, minutes: RESET_MINUTES })} />;
   return (
     <>

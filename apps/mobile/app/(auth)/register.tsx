@@ -1,4 +1,3 @@
-import { registrationSchema } from '@ffm/models';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,20 +5,12 @@ import { AuthFrame } from '@/components/auth/AuthFrame';
 import { EmailField, PasswordField, SubmitRow } from '@/components/auth/fields';
 import { AppButton } from '@/components/buttons/AppButton';
 import { TextField } from '@/components/form/Fields';
-import { useSchemaForm, useSubmit } from '@/hooks/core/useSchemaForm';
-import { createAccount } from '@/services/core/signIn';
-import { useHeldInvite } from '@/stores/invite';
+import { useRegistrationForm } from '@/hooks/auth/useAuthForms';
 
 export default function NewAccount(): ReactElement {
   const { t } = useTranslation();
-  const invite = useHeldInvite();
-  const form = useSchemaForm(registrationSchema, { displayName: '', email: invite.email ?? '', password: '' });
+  const { form, submission } = useRegistrationForm();
   const { control, setFocus } = form;
-  const submission = useSubmit({
-    form,
-    onSubmit: (values) => createAccount({ ...values, inviteToken: invite.token }),
-    fieldErrors: { email_taken: 'email', invite_for_another: 'email', password_too_common: 'password' },
-  });
   return (
     <AuthFrame
       title={t('auth.register')}

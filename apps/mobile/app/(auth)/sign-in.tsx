@@ -5,15 +5,15 @@ import { AuthFrame } from '@/components/auth/AuthFrame';
 import { BiometricUnlock } from '@/components/auth/BiometricUnlock';
 import { PasswordForm } from '@/components/auth/PasswordForm';
 import { AppButton } from '@/components/buttons/AppButton';
-import { useAuthOptions } from '@/hooks/auth/useAuthOptions';
-import { BIOMETRIC_TRIES } from '@/services/core/biometrics';
+import { useBiometricUnlock } from '@/hooks/auth/useBiometrics';
+import { useAuthOptions } from '@/hooks/auth/useServer';
 import { useSession } from '@/stores/session';
 
 export default function SignIn(): ReactElement {
   const { t } = useTranslation();
-  const { status, expired, biometricFailures } = useSession();
+  const { status, expired } = useSession();
   const [wantsPassword, setWantsPassword] = useState(false);
-  const fellBack = biometricFailures >= BIOMETRIC_TRIES;
+  const fellBack = useBiometricUnlock().triesLeft <= 0;
   if (status === 'locked' && !fellBack && !wantsPassword) {
     return (
       <AuthFrame>

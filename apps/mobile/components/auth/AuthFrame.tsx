@@ -7,9 +7,7 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Pile } from '@/components/ui/Flex';
-import { canChooseServer, serverAddress } from '@/services/core/serverAddress';
-import { usePreferences } from '@/stores/preferences';
-import { useSession } from '@/stores/session';
+import { useServerChoice } from '@/hooks/auth/useServer';
 import { radius, space, themedStyles } from '@/styles/theme';
 import { ServerForm } from './ServerForm';
 
@@ -25,8 +23,7 @@ export function AuthFrame({ title, children, footer }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const address = usePreferences(serverAddress);
-  const signedIn = useSession(({ status }) => status === 'signedIn');
+  const { address, canChange } = useServerChoice();
   const [changing, setChanging] = useState(false);
   const asksForServer = changing || address === null;
   const padding = { paddingTop: insets.top + space.xxl, paddingBottom: insets.bottom + space.xxl };
@@ -48,7 +45,7 @@ export function AuthFrame({ title, children, footer }: Props): ReactElement {
         {!asksForServer && (
           <Pile gap="none">
             {footer}
-            {canChooseServer && !signedIn && (
+            {canChange && (
               <AppButton
                 variant="plain"
                 icon="server-outline"

@@ -1,20 +1,14 @@
-import { credentialsSchema } from '@ffm/models';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Notice } from '@/components/ui/Notice';
-import { useSchemaForm, useSubmit } from '@/hooks/core/useSchemaForm';
-import { signInWithPassword } from '@/services/core/signIn';
-import { useHeldInvite } from '@/stores/invite';
-import { useSession } from '@/stores/session';
+import { useSignInForm } from '@/hooks/auth/useAuthForms';
 import { EmailField, PasswordField, SubmitRow } from './fields';
 
 export function PasswordForm({ notice }: { notice?: string }): ReactElement {
   const { t } = useTranslation();
-  const email = useHeldInvite.getState().email ?? useSession.getState().me?.user.email ?? '';
-  const form = useSchemaForm(credentialsSchema, { email, password: '' });
-  const submission = useSubmit({ form, onSubmit: signInWithPassword });
+  const { form, submission } = useSignInForm();
   return (
     <>
       {notice && !submission.failure ? <Notice tone="warning" text={notice} /> : null}

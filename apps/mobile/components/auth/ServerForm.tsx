@@ -1,23 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { AppButton } from '@/components/buttons/AppButton';
 import { TextField } from '@/components/form/Fields';
-import { useSchemaForm, useSubmit } from '@/hooks/core/useSchemaForm';
-import { serverAddressSchema } from '@/services/core/serverAddress';
-import { connectToServer } from '@/services/core/signIn';
+import { useServerForm } from '@/hooks/auth/useAuthForms';
 import { SubmitRow, verbatim } from './fields';
-
-const schema = z.object({ address: serverAddressSchema });
 
 export function ServerForm({ address, onDone }: { address: string | null; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, { address: address ?? '' });
-  const submission = useSubmit({
-    form,
-    onSubmit: (values) => connectToServer(values.address).then(onDone),
-    fieldErrors: { not_our_server: 'address' },
-  });
+  const { form, submission } = useServerForm(address, onDone);
   return (
     <>
       <TextField

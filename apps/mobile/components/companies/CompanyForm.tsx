@@ -1,17 +1,10 @@
-import {
-  companyFieldsSchema,
-  establishmentTypeSchema,
-  maskCnpj,
-  type CompanyDetail,
-  type CompanyFields,
-} from '@ffm/models';
+import { companyFieldsSchema, establishmentTypeSchema, maskCnpj, type CompanyDetail } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, TextField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { useCompanyWrite } from '@/hooks/companies/useCompany';
+import { useCompanySave } from '@/hooks/companies/useCompany';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
-import { companyService } from '@/services/entities/companies';
 import { describeCode } from '@/utils/errors';
 import { goBack } from '@/utils/navigation';
 import { cnpjInput } from '@/utils/typedCnpj';
@@ -26,9 +19,7 @@ export function CompanyForm({ company }: { company?: CompanyDetail }): ReactElem
     establishmentType: company?.establishmentType ?? 'store',
   });
   const { control } = form;
-  const save = useCompanyWrite((body: CompanyFields) =>
-    company ? companyService.update({ params: { id: company.id }, body }) : companyService.create({ body }),
-  );
+  const save = useCompanySave(company?.id);
   return (
     <FormScreen
       title={t(company ? 'companies.edit' : 'companies.add')}

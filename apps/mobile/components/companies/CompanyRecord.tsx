@@ -13,16 +13,15 @@ import { Notice } from '@/components/ui/Notice';
 import {
   useCompany,
   useCompanyRemoval,
-  useCompanyWrite,
+  useReactivation,
   type CompanyWithTerminals,
 } from '@/hooks/companies/useCompany';
-import { companyService } from '@/services/entities/companies';
 
 export function CompanyRecord({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const query = useCompany(id);
   const remove = useCompanyRemoval(id);
-  const reactivate = useCompanyWrite(() => companyService.update({ params: { id }, body: { active: true } }));
+  const reactivate = useReactivation(id);
   const edit = (): void => router.push(`/companies/edit/${id}`);
   return (
     <DetailScreen

@@ -1,24 +1,18 @@
-import { terminalFieldsSchema, type Terminal, type TerminalFields } from '@ffm/models';
+import { terminalFieldsSchema, type Terminal } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { verbatim } from '@/components/auth/fields';
 import { AppButton } from '@/components/buttons/AppButton';
 import { TextField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { useCompanyWrite } from '@/hooks/companies/useCompany';
+import { useTerminalSave, useTerminalStanding } from '@/hooks/companies/useTerminalChanges';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
-import { terminalService } from '@/services/entities/companies';
-import { askToConfirm, showToast } from '@/stores/overlays';
 import { goBack } from '@/utils/navigation';
 
 export function TerminalForm({ companyId, terminal }: { companyId: string; terminal?: Terminal }): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(terminalFieldsSchema, { code: terminal?.code ?? '', label: terminal?.label ?? '' });
-  const save = useCompanyWrite((body: TerminalFields) =>
-    terminal
-      ? terminalService.update({ params: { id: terminal.id }, body })
-      : terminalService.create({ params: { id: companyId }, body }),
-  );
+  const save = useTerminalSave(companyId, terminal?.id);
   return (
     <FormScreen
       title={t(terminal ? 'companies.terminals.edit' : 'companies.terminals.add')}
@@ -39,33 +33,16 @@ export function TerminalForm({ companyId, terminal }: { companyId: string; termi
   );
 }
 
-function TerminalRemoval({ id, label, archived }: Terminal): ReactElement {
+function TerminalRemoval(terminal: Terminal): ReactElement {
   const { t } = useTranslation();
-  const restore = useCompanyWrite(() =>
-    terminalService.update({ params: { id }, body: { archived: false } }).then(goBack),
-  );
-  const remove = useCompanyWrite(async () => {
-    const title = t('companies.removeTitle', { name: label });
-    const text = t('companies.terminals.removeText');
-    if (!(await askToConfirm({ title, text, confirmLabel: t('common.delete'), danger: true }))) return;
-    const { deleted } = await terminalService.remove({ params: { id } });
-    showToast(t(deleted ? 'companies.terminals.removed' : 'companies.terminals.wasArchived'));
-    goBack();
-  });
-  return archived ? (
+  const { busy, attempt } = useTerminalStanding(terminal);
+  const label = t(terminal.archived ? 'companies.terminals.restore' : 'companies.terminals.remove');
+  return (
     <AppButton
-      variant="outline"
-      label={t('companies.terminals.restore')}
-      busy={restore.busy}
-      onPress={restore.attempt}
-      writes
-    />
-  ) : (
-    <AppButton
-      variant="danger"
-      label={t('companies.terminals.remove')}
-      disabled={remove.busy}
-      onPress={remove.attempt}
+      variant={terminal.archived ? 'outline' : 'danger'}
+      label={label}
+      disabled={busy}
+      onPress={attempt}
       writes
     />
   );

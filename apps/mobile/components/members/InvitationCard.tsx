@@ -4,23 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/buttons/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
-import { useWrite } from '@/hooks/core/useWrite';
-import type { Invitation } from '@/hooks/members/useInvitation';
-import { reloadMe, signOut } from '@/services/core/session';
-import { inviteService } from '@/services/entities/accounts';
-import { chooseNetwork, useSession } from '@/stores/session';
-import { goHome } from '@/utils/navigation';
+import { useAcceptance, type Invitation } from '@/hooks/members/useInvitation';
+import { useSignOut } from '@/hooks/settings/useAccount';
+import { useSession } from '@/stores/session';
 
 /** What the invite is for, and the next step for whoever holds it. */
 export function InvitationCard({ token, networkName, email, role }: Invitation): ReactElement {
   const { t } = useTranslation();
   const signedInAs = useSession(({ status, me }) => (status === 'signedIn' ? me?.user.email : undefined));
-  const accept = useWrite([], async () => {
-    const { networkId } = await inviteService.accept({ body: { token } });
-    await reloadMe();
-    chooseNetwork(networkId);
-    goHome();
-  });
+  const accept = useAcceptance(token);
+  const signOut = useSignOut();
   return (
     <>
       <AppText variant="heading" align="center">
@@ -41,7 +34,7 @@ export function InvitationCard({ token, networkName, email, role }: Invitation):
       {signedInAs !== undefined && signedInAs !== email && (
         <>
           <Notice tone="warning" text={t('members.join.otherAccount', { email: signedInAs })} />
-          <AppButton variant="outline" label={t('auth.signOut')} onPress={signOut} />
+          <AppButton variant="outline" label={t('auth.signOut')} onPress={signOut.attempt} />
         </>
       )}
     </>

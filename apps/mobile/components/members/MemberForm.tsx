@@ -9,10 +9,7 @@ import { CompaniesField, SelectField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
-import { useWrite } from '@/hooks/core/useWrite';
-import { memberService } from '@/services/entities/accounts';
-import { askToConfirm } from '@/stores/overlays';
-import { goBack } from '@/utils/navigation';
+import { useInviteRenewal, useMemberSave, useRevocation } from '@/hooks/members/useMembers';
 
 // The API reads an empty list as all companies, so the form sends one only when that was chosen.
 const schema = inviteFieldsSchema
@@ -40,11 +37,7 @@ export function MemberForm({ member, onInvited }: Props): ReactElement {
   const { control } = form;
   const isAdmin = useWatch({ control, name: 'role' }) === 'admin';
   const { value: allCompanies, onChange: setAllCompanies } = useController({ control, name: 'allCompanies' }).field;
-  const save = useWrite(['members'], (body: InviteFields) =>
-    member
-      ? memberService.update({ params: { id: member.id }, body }).then(goBack)
-      : memberService.invite({ body }).then(onInvited),
-  );
+  const save = useMemberSave(member?.id, onInvited);
   return (
     <FormScreen
       title={member ? (member.displayName ?? member.email) : t('members.invite')}
@@ -82,21 +75,11 @@ export function MemberForm({ member, onInvited }: Props): ReactElement {
 
 function MemberActions({ member, onInvited }: Required<Props>): ReactElement {
   const { t } = useTranslation();
-  const params = { id: member.id };
-  const pending = member.status === 'pending';
-  const label = t(pending ? 'members.withdraw' : 'members.revoke');
-  const renew = useWrite(['members'], () => memberService.renewInvite({ params }).then(onInvited));
-  const revoke = useWrite(['members'], async () => {
-    const title = t('members.revokeTitle', { name: member.displayName ?? member.email });
-    const text = t(pending ? 'members.withdrawText' : 'members.revokeText');
-    if (!(await askToConfirm({ title, text, confirmLabel: label, cancelLabel: t('common.back'), danger: true })))
-      return;
-    await memberService.revoke({ params });
-    goBack();
-  });
+  const renew = useInviteRenewal(member.id, onInvited);
+  const revoke = useRevocation(member);
   return (
     <>
-      {pending && (
+      {member.status === 'pending' && (
         <AppButton
           variant="outline"
           icon="link"
@@ -106,7 +89,7 @@ function MemberActions({ member, onInvited }: Required<Props>): ReactElement {
           writes
         />
       )}
-      <AppButton variant="danger" label={label} disabled={revoke.busy} onPress={revoke.attempt} writes />
+      <AppButton variant="danger" label={revoke.label} disabled={revoke.busy} onPress={revoke.attempt} writes />
     </>
   );
 }

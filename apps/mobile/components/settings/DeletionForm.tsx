@@ -6,10 +6,7 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { useSchemaForm, useSubmit } from '@/hooks/core/useSchemaForm';
-import { reloadMe, signOut } from '@/services/core/session';
-import { meService } from '@/services/entities/accounts';
-import { askToConfirm, showToast, type Question } from '@/stores/overlays';
-import { goBack } from '@/utils/navigation';
+import { useDeletionRequest } from '@/hooks/settings/useDeletion';
 
 export function DeletionForm({ deletedWithUser }: DeletionEffect): ReactElement {
   const { t } = useTranslation();
@@ -18,30 +15,8 @@ export function DeletionForm({ deletedWithUser }: DeletionEffect): ReactElement 
     deletedWithUser.length > 0
       ? t('settings.deletion.withNetworks', { names: deletedWithUser.join(', '), days: DELETION_WAIT_DAYS })
       : t('settings.deletion.atOnce');
-
-  async function confirm(): Promise<boolean> {
-    const questions: Pick<Question, 'title' | 'typeToConfirm'>[] = deletedWithUser.map((name) => ({
-      title: t('settings.deletion.networkTitle', { name }),
-      typeToConfirm: { label: t('companies.typeName', { name }), expected: name },
-    }));
-    for (const question of questions.length > 0 ? questions : [{ title: t('settings.deletion.confirmTitle') }]) {
-      if (!(await askToConfirm({ ...question, text: warning, confirmLabel: t('common.delete'), danger: true })))
-        return false;
-    }
-    return true;
-  }
-
-  const { submit, busy, failure } = useSubmit({
-    form,
-    fieldErrors: { wrong_password: 'password' },
-    onSubmit: async (body) => {
-      if (!(await confirm())) return;
-      const { status } = await meService.requestDeletion({ body });
-      if (status === 'open') return reloadMe().then(goBack);
-      await signOut();
-      showToast(t('settings.deletion.done'));
-    },
-  });
+  const { run } = useDeletionRequest(deletedWithUser, warning);
+  const { submit, busy, failure } = useSubmit({ form, onSubmit: run, fieldErrors: { wrong_password: 'password' } });
   return (
     <>
       <AppText>{t('settings.deletion.what')}</AppText>

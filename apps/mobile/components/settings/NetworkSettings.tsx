@@ -4,23 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/data/Section';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { useWrite } from '@/hooks/core/useWrite';
-import { reloadMe } from '@/services/core/session';
-import { networkService } from '@/services/entities/accounts';
+import { useLeaving } from '@/hooks/networks/useNetworkChanges';
 import { useOnline } from '@/stores/connection';
-import { askToConfirm } from '@/stores/overlays';
-import { goHome } from '@/utils/navigation';
 
 export function NetworkSettings({ name }: Network): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const leave = useWrite([], async () => {
-    const question = { title: t('settings.leave.title', { name }), text: t('settings.leave.text') };
-    if (!(await askToConfirm({ ...question, confirmLabel: t('settings.leave.confirm'), danger: true }))) return;
-    await networkService.leave();
-    await reloadMe();
-    goHome();
-  });
+  const leave = useLeaving(name);
   return (
     <Section title={t('menu.sections.network')}>
       <MenuRow

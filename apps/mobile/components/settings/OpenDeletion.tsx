@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Notice } from '@/components/ui/Notice';
 import { useFormat } from '@/hooks/core/useFormat';
-import { useWrite } from '@/hooks/core/useWrite';
-import { reloadMe } from '@/services/core/session';
-import { meService } from '@/services/entities/accounts';
+import { useDeletionCancelling } from '@/hooks/settings/useDeletion';
 
 export function OpenDeletion({ dueAt }: DeletionRequest): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const cancel = useWrite([], () => meService.cancelDeletion().then(reloadMe));
+  const cancel = useDeletionCancelling();
   return (
     <Notice tone="danger" text={t('settings.deletion.open', { date: format.dateTime(dueAt) })}>
       <AppButton label={t('settings.deletion.cancel')} busy={cancel.busy} onPress={cancel.attempt} writes />

@@ -1,17 +1,29 @@
 import { useEffect, useState } from 'react';
 import { i18n } from '@/locales';
-import { hasBiometrics, lockAfterAbsence, setBiometricLock } from '@/services/core/biometrics';
+import {
+  BIOMETRIC_TRIES,
+  hasBiometrics,
+  lockAfterAbsence,
+  setBiometricLock,
+  unlockWithBiometrics,
+} from '@/services/core/biometrics';
 import { askToConfirm } from '@/stores/overlays';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
-/** False with no sensor or no enrolment, and undefined until the device has answered. */
-export function useHasBiometrics(): boolean | undefined {
-  const [available, setAvailable] = useState<boolean>();
+/** The switch in Settings. It is hidden with no sensor or no enrolment, unless it is on and must be turned off. */
+export function useBiometricSwitch(): { shown: boolean; on: boolean; change: (on: boolean) => Promise<void> } {
+  const on = useSession(({ biometricLock }) => biometricLock);
+  const [available, setAvailable] = useState(false);
   useEffect(() => {
-    hasBiometrics().then(setAvailable, () => setAvailable(false));
+    hasBiometrics().then(setAvailable, () => undefined);
   }, []);
-  return available;
+  return { shown: available || on, on, change: setBiometricLock };
+}
+
+export function useBiometricUnlock(): { triesLeft: number; hasFailed: boolean; unlock: () => Promise<void> } {
+  const failures = useSession(({ biometricFailures }) => biometricFailures);
+  return { triesLeft: BIOMETRIC_TRIES - failures, hasFailed: failures > 0, unlock: unlockWithBiometrics };
 }
 
 async function offerBiometrics(userId: string): Promise<void> {

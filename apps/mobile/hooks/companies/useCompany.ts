@@ -1,4 +1,4 @@
-import { companyNameOf, type CompanyDetail, type Terminal } from '@ffm/models';
+import { companyNameOf, type Company, type CompanyDetail, type CompanyFields, type Terminal } from '@ffm/models';
 import { useTranslation } from 'react-i18next';
 import { useServerData, type Loaded } from '@/hooks/core/useServerData';
 import { useWrite, type Write } from '@/hooks/core/useWrite';
@@ -55,4 +55,15 @@ export function useCompanyRemoval(id: string): Write<void, void> {
     showToast(t('companies.removed'));
     goBack();
   });
+}
+
+/** Without an id it adds a company. */
+export function useCompanySave(id: string | undefined): Write<CompanyFields, Company> {
+  return useCompanyWrite((body: CompanyFields) =>
+    id ? companyService.update({ params: { id }, body }) : companyService.create({ body }),
+  );
+}
+
+export function useReactivation(id: string): Write<void, Company> {
+  return useCompanyWrite(() => companyService.update({ params: { id }, body: { active: true } }));
 }

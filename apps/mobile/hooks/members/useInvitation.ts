@@ -1,8 +1,12 @@
 import type { InvitePreview } from '@ffm/models';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useWrite, type Write } from '@/hooks/core/useWrite';
+import { reloadMe } from '@/services/core/session';
 import { inviteService } from '@/services/entities/accounts';
 import { useHeldInvite } from '@/stores/invite';
+import { chooseNetwork } from '@/stores/session';
+import { goHome } from '@/utils/navigation';
 
 export type Invitation = InvitePreview & { token: string };
 
@@ -24,4 +28,13 @@ export function useInvitation(linkToken: string | undefined): InvitationLookup {
   }, [linkToken, mutate]);
   useEffect(() => () => useHeldInvite.setState({}, true), []);
   return { invitation: data, error, busy: isPending, lookUp: mutate };
+}
+
+export function useAcceptance(token: string): Write<void, void> {
+  return useWrite([], async () => {
+    const { networkId } = await inviteService.accept({ body: { token } });
+    await reloadMe();
+    chooseNetwork(networkId);
+    goHome();
+  });
 }

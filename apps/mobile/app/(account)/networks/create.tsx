@@ -1,13 +1,10 @@
-import { DEFAULT_TIME_ZONE, networkFieldsSchema, type NetworkFields } from '@ffm/models';
-import { router } from 'expo-router';
+import { DEFAULT_TIME_ZONE, networkFieldsSchema } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, TextField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
-import { networkService } from '@/services/entities/accounts';
-import { useSession } from '@/stores/session';
-import { goHome } from '@/utils/navigation';
+import { useNetworkCreation } from '@/hooks/networks/useNetworkChanges';
 import { cnpjInput } from '@/utils/typedCnpj';
 
 const ZONES = [
@@ -17,22 +14,12 @@ const ZONES = [
   ['noronha', 'America/Noronha'],
 ] as const;
 
-async function createNetwork(body: NetworkFields): Promise<void> {
-  const network = await networkService.create({ body });
-  // Taken from the answer: a second call could fail, and invite a second network.
-  useSession.setState(({ me }) => ({
-    me: me && { ...me, networks: [...me.networks.filter(({ id }) => id !== network.id), network] },
-    networkId: network.id,
-  }));
-  goHome();
-  router.push('/companies');
-}
-
 export default function NewNetwork(): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(networkFieldsSchema, { name: '', holdingCnpj: '', timeZone: DEFAULT_TIME_ZONE });
+  const create = useNetworkCreation();
   return (
-    <FormScreen title={t('networks.create')} submitLabel={t('networks.create')} form={form} onSubmit={createNetwork}>
+    <FormScreen title={t('networks.create')} submitLabel={t('networks.create')} form={form} onSubmit={create.run}>
       <TextField control={form.control} name="name" label={t('networks.name')} autoCapitalize="words" />
       <TextField control={form.control} name="holdingCnpj" label={t('networks.holdingCnpj')} {...cnpjInput} />
       <SelectField

@@ -4,17 +4,11 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { DetailScreen } from '@/components/layout/DataScreen';
 import { DeletionForm } from '@/components/settings/DeletionForm';
 import { Notice } from '@/components/ui/Notice';
-import { useServerData } from '@/hooks/core/useServerData';
-import { meService } from '@/services/entities/accounts';
+import { useDeletionEffect } from '@/hooks/settings/useDeletion';
 
 export default function DeleteAccount(): ReactElement {
   const { t } = useTranslation();
-  const query = useServerData({
-    name: 'deletionEffect',
-    topics: ['members'],
-    offline: false,
-    load: () => meService.deletionEffect(),
-  });
+  const query = useDeletionEffect();
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
       <DetailScreen title={t('settings.deletion.title')} width="form" query={query}>

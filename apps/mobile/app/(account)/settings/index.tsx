@@ -7,13 +7,14 @@ import { DeviceSettings } from '@/components/settings/DeviceSettings';
 import { NetworkSettings } from '@/components/settings/NetworkSettings';
 import { OpenDeletion } from '@/components/settings/OpenDeletion';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { signOut } from '@/services/core/session';
+import { useSignOut } from '@/hooks/settings/useAccount';
 import { activeNetworkOf, useSession } from '@/stores/session';
 
 export default function Settings(): ReactElement {
   const { t } = useTranslation();
   const me = useSession((session) => session.me);
   const network = useSession(activeNetworkOf);
+  const signOut = useSignOut();
   return (
     <Screen title={t('menu.rows.settings')} subtitle={me?.user.email} width="form">
       <ScrollBody width="form">
@@ -26,7 +27,7 @@ export default function Settings(): ReactElement {
             label={t('settings.password.title')}
             onPress={() => router.push('/settings/password')}
           />
-          <MenuRow icon="log-out-outline" label={t('auth.signOut')} onPress={() => signOut()} />
+          <MenuRow icon="log-out-outline" label={t('auth.signOut')} onPress={() => signOut.attempt()} />
           {!me?.deletionRequest && (
             <MenuRow
               danger
