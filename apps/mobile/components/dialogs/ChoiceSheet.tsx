@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '@/components/buttons/AppButton';
 import { SearchBox } from '@/components/form/SearchBox';
 import { AppText } from '@/components/ui/AppText';
-import { Pile, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { RowLabel } from '@/components/ui/RowLabel';
 import type { Choice } from '@/components/ui/SegmentedControl';
 import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/styles/theme';
@@ -151,14 +152,7 @@ function ChoiceRow({ role, label, detail, checked, onPress }: RowProps): ReactEl
     <Tappable role={role} aria-checked={checked} onPress={onPress} style={styles.row}>
       <Row gap="md">
         <Icon name={marks[role][checked ? 1 : 0]} size={24} color={checked ? 'primary' : 'soft'} />
-        <Pile gap="none" grow>
-          <AppText numberOfLines={2}>{label}</AppText>
-          {detail ? (
-            <AppText variant="caption" color="soft" numberOfLines={2}>
-              {detail}
-            </AppText>
-          ) : null}
-        </Pile>
+        <RowLabel label={label} detail={detail} />
       </Row>
     </Tappable>
   );

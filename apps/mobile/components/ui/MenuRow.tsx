@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { radius, space, themedStyles } from '@/styles/theme';
-import { AppText } from './AppText';
-import { Pile, Row } from './Flex';
+import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
+import { RowLabel } from './RowLabel';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -20,14 +20,7 @@ export function MenuRow({ icon, label, detail, onPress, danger, disabled }: Prop
     <Tappable onPress={onPress} disabled={disabled} style={styles.row}>
       <Row gap="md">
         <Icon name={icon} size={22} color={danger ? 'danger' : 'primary'} />
-        <Pile gap="none" grow>
-          <AppText color={danger ? 'danger' : 'text'}>{label}</AppText>
-          {detail ? (
-            <AppText variant="small" color="soft">
-              {detail}
-            </AppText>
-          ) : null}
-        </Pile>
+        <RowLabel label={label} detail={detail} color={danger ? 'danger' : 'text'} />
         <Icon name="chevron-forward" size={18} color="soft" />
       </Row>
     </Tappable>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Switch } from 'react-native';
 import { palettes, space, TOUCH_SIZE, usePalette } from '@/styles/theme';
-import { AppText } from './AppText';
-import { Pile, Row } from './Flex';
+import { Row } from './Flex';
+import { RowLabel } from './RowLabel';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -28,14 +28,9 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: Props): 
         onPress={() => onChange(!value)}
         style={styles.text}
       >
-        <Pile gap="none">
-          <AppText>{label}</AppText>
-          {detail ? (
-            <AppText variant="small" color="soft">
-              {detail}
-            </AppText>
-          ) : null}
-        </Pile>
+        <Row>
+          <RowLabel label={label} detail={detail} />
+        </Row>
       </Tappable>
       <Switch
         aria-label={label}
