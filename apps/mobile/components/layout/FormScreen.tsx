@@ -5,11 +5,10 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Pile } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { useBottomInset } from '@/hooks/core/useBottomInset';
 import { useDiscardQuestion } from '@/hooks/core/useDiscardQuestion';
 import { useSubmit, type Submission } from '@/hooks/core/useSchemaForm';
-import { space } from '@/styles/theme';
-import { centred, Screen, ScrollBody, type ScreenProps } from './Screen';
+import { ActionFooter } from './ActionFooter';
+import { Screen, ScrollBody, type ScreenProps } from './Screen';
 
 interface Props<Values extends FieldValues, Output> extends ScreenProps, Submission<Values, Output> {
   submitLabel?: string;
@@ -28,7 +27,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { submit, busy, failure } = useSubmit({ form, onSubmit, fieldErrors });
   const { isDirty, isSubmitSuccessful } = form.formState;
-  const paddingBottom = useBottomInset() + space.md;
   useDiscardQuestion(isDirty && !busy && !isSubmitSuccessful);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -36,10 +34,10 @@ export function FormScreen<Values extends FieldValues, Output>({
         <ScrollBody width="form">
           <Pile gap="lg">{children}</Pile>
         </ScrollBody>
-        <Pile style={[styles.footer, centred('form'), { paddingBottom }]}>
+        <ActionFooter>
           {failure ? <Notice tone="danger" text={failure} /> : null}
           <AppButton label={submitLabel ?? t('common.save')} onPress={submit} busy={busy} writes />
-        </Pile>
+        </ActionFooter>
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -47,5 +45,4 @@ export function FormScreen<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -5,6 +5,8 @@ export { companies } from './companies';
 export { dashboard } from './dashboard';
 export { delivery } from './delivery';
 export { filter } from './filter';
+export { importFiles } from './importFiles';
+export { imports } from './imports';
 export { invoiceFiles } from './invoiceFiles';
 export { invoices } from './invoices';
 export { ledger } from './ledger';

@@ -21,6 +21,7 @@ export async function rememberChoices(
   choices: TableChoice[],
 ): Promise<void> {
   for (const { signature, ...picked } of choices) {
+    if (Object.keys(picked).length === 0) continue;
     const earlier = (await loadRememberedChoices(tx, scope, kind)).find((choice) => choice.signature === signature);
     const choice = JSON.stringify({ ...earlier, signature, ...picked });
     await tx

@@ -66,7 +66,7 @@ export const fileProblems = {
   stated_total_differs: "The file's total line says {{stated}}, but its valid rows add up to {{sum}}",
   dates_may_be_month_first: 'Dates such as {{value}} were read day first. Check that the month does not come first',
   dates_read_month_first: 'Dates were read month first, because {{value}} cannot be read day first',
-  dates_in_future: 'The date {{value}} is in the future',
+  dates_in_future: 'Some dates are in the future, starting on this line',
   net_amount_used: 'The file has no gross amount, so the column "{{value}}" was used',
   column_rivalled: 'The column "{{value}}" was used, but "{{other}}" could hold the same field. Check the columns',
   sheet_skipped: 'This sheet was not read, because its columns are not those of the main table',

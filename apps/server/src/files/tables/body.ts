@@ -39,7 +39,7 @@ export function separateBody(header: GridRow, below: GridRow[], columns: ColumnM
       if (isBalance) return 'note';
       if (row.cells.length > 1) return 'data';
     }
-    const filled = row.cells.map(textOf).filter((text) => text !== '');
+    const filled = row.cells.map(textOf).filter((text) => /[\p{L}\p{N}]/u.test(text));
     const [first = ''] = filled;
     if (TOTAL_LABEL.test(foldText(first))) return 'total';
     if (BALANCE_LABEL.test(first) || repeats(header, row)) return 'note';

@@ -21,11 +21,16 @@ export function decodeText(bytes: Uint8Array): string {
 /** `headerScore` says how much a row looks like the wanted header, which tells the true separator from the others. */
 export function readCsv(name: string, bytes: Uint8Array, headerScore: (cells: Cell[]) => number): Grid | Fault {
   const text = decodeText(bytes);
-  if (text.startsWith('%PDF') || text.slice(0, 1000).includes('\0')) return new Fault('file_not_a_table');
+  if (text.startsWith('%PDF') || isBinary(text)) return new Fault('file_not_a_table');
   const lines = filledLines(text);
   if (lines.some((line) => line.text.length > MAX_LINE_LENGTH)) return new Fault('file_not_a_table');
   const separator = chooseSeparator(lines.slice(0, HEADER_SEARCH_ROWS), headerScore);
   return { name, separator, rows: splitLines(lines, separator) };
+}
+
+/** A till may leave a stray NUL in a name. A photo or a program has them throughout. */
+function isBinary(text: string): boolean {
+  return (text.slice(0, 1000).match(/[^\P{Cc}\t\r\n]/gu)?.length ?? 0) > 20;
 }
 
 function filledLines(text: string): TextLine[] {

@@ -41,7 +41,7 @@ export function tidyCell(whole: string): string {
   const text = whole.length > MAX_CELL_LENGTH ? whole.trim().slice(0, MAX_CELL_LENGTH) : whole;
   if (!UNTIDY.test(text)) return text;
   return text
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\u200d)\p{Cf}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(?=[\d+-])/, '$1')

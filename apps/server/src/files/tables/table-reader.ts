@@ -105,12 +105,13 @@ export class TableReader {
   }
 
   /** Says each thing once, at the first line that it applies to. */
-  warn(fault: Fault, line: number | null, key = `${fault.code} ${fault.values?.value}`): void {
+  warn(fault: Fault, line: number | null): void {
+    const key = `${fault.code} ${fault.values?.value}`;
     if (!this.warnings.has(key)) this.warnings.set(key, fault.at(this.table.layout.file, line));
   }
 
   warnIfFuture(date: LocalDate, line: number): void {
-    if (date > this.today) this.warn(Fault.quoting('dates_in_future', date), line, 'future');
+    if (date > this.today) this.warn(new Fault('dates_in_future'), line);
   }
 
   /** Adds this table's errors, warnings and description to the upload's. `statedTotal` comes from `checkTotal`. */

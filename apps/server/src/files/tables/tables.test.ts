@@ -23,6 +23,8 @@ describe('ways of saving one table', () => {
       'Windows-1252': Buffer.from(CLEAN, 'latin1'),
       'UTF-16': Buffer.from(`\ufeff${CLEAN}`, 'utf16le'),
       'decomposed accents': CLEAN.normalize('NFD'),
+      'a stray NUL': CLEAN.replace('Pão', 'Pão\0'),
+      'a rule under the header': [HEADER, '---;---;R$;---', '=====;=====;=====;=====', ...ROWS],
       'an empty first column': CLEAN.replace(/^/gm, ';'),
       'a separator after each row': [HEADER, ...ROWS.map((row) => `${row};`)],
       'titles and notes': [
@@ -133,6 +135,7 @@ describe('whole files', () => {
   test.each([
     ['', 'file_empty'],
     ['%PDF-1.7', 'file_not_a_table'],
+    [Uint8Array.from({ length: 256 }, (_, byte) => byte), 'file_not_a_table'],
     [Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'file_old_spreadsheet'],
     [`${HEADER}${';x'.repeat(300)}`, 'file_too_wide'],
   ])('an unusable file is refused by name (%#)', async (content, code) => {

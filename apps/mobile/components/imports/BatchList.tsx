@@ -1,0 +1,64 @@
+import type { ImportBatch } from '@ffm/models';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconLine, RecordCard } from '@/components/data/RecordCard';
+import { ListScreen } from '@/components/layout/ListScreen';
+import { AppText } from '@/components/ui/AppText';
+import { Pile } from '@/components/ui/Flex';
+import { EmptyState } from '@/components/ui/States';
+import { useFormat } from '@/hooks/core/useFormat';
+import { useBatches } from '@/hooks/imports/useImports';
+import { BatchStatus, useUploadName } from './BatchFacts';
+import { MixedSourceNotice } from './MixedSources';
+import { StartCard, type StartCardProps } from './StartCard';
+
+export function BatchList(start: StartCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListScreen
+      title={t('menu.rows.imports')}
+      filter={false}
+      query={useBatches()}
+      items={({ items }) => items}
+      keyOf={({ id }) => id}
+      renderItem={(batch) => <BatchCard batch={batch} />}
+      header={({ items }) => (
+        <>
+          <StartCard {...start} />
+          <MixedSourceNotice />
+          {items.length > 0 && (
+            <AppText role="heading" strong>
+              {t('imports.past')}
+            </AppText>
+          )}
+        </>
+      )}
+      empty={<EmptyState icon="file-tray-outline" title={t('imports.none')} text={t('imports.noneHint')} />}
+    />
+  );
+}
+
+function BatchCard({ batch }: { batch: ImportBatch }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, kind, rowsOk, total, period, createdAt, createdBy } = batch;
+  const rows = t(kind === 'invoice' ? 'imports.documents' : 'imports.rows', {
+    count: rowsOk,
+    number: format.number(rowsOk),
+  });
+  return (
+    <RecordCard
+      testID="batch-card"
+      title={useUploadName(batch.fileName, batch.fileCount)}
+      aside={<BatchStatus batch={batch} />}
+      onPress={() => router.push(`/imports/${id}`)}
+    >
+      <Pile gap="xs">
+        <IconLine icon="layers-outline" text={[t(`imports.kinds.${kind}`), rows, format.money(total)].join(' · ')} />
+        {period && <IconLine icon="calendar-outline" text={format.range(period)} />}
+        <IconLine icon="time-outline" text={[format.dateTime(createdAt), createdBy].filter(Boolean).join(' · ')} />
+      </Pile>
+    </RecordCard>
+  );
+}
