@@ -9,6 +9,13 @@ import { compareNames, loadCompanies } from './companies';
 
 const FIRST_SLOT = TERMINAL_COLUMNS.totals;
 
+const NOTHING = toMoney(0);
+
+/** Much of the table is hours in which the unit is closed. */
+function slotMoney(total: number): string {
+  return total === 0 ? NOTHING : toMoney(total);
+}
+
 export async function hourlyReport(db: Db, filter: Filter): Promise<HourlyReport> {
   const sheets = await readSheetsByCompany(db, filter, 'terminals');
   const stored = await db
@@ -30,7 +37,7 @@ export async function hourlyReport(db: Db, filter: Filter): Promise<HourlyReport
         code: terminal?.code ?? null,
         label: terminal?.label ?? null,
         total: toMoney(sumOfColumns(cells, FIRST_SLOT, NO_TIME_SLOT + 1)),
-        slots: cells.slice(FIRST_SLOT, FIRST_SLOT + HOURS_IN_DAY).map(toMoney),
+        slots: cells.slice(FIRST_SLOT, FIRST_SLOT + HOURS_IN_DAY).map(slotMoney),
         noTime: toMoney(cells[FIRST_SLOT + NO_TIME_SLOT] ?? 0),
       };
     });

@@ -30,6 +30,11 @@ export function loadSheets(db: Db, companyIds: string[], kind: SheetKind, period
     .execute();
 }
 
+/** A day with no copy of its own stands where its month does. */
+function asOf(day: Period, month: PackedSheet, sheets: PackedSheet[]): Uint8Array {
+  return (sheets.find(({ period }) => period === day) ?? month).cells;
+}
+
 /** Adds each company's part of the filter's range to the sheet that `sheetOf` gives for it. */
 async function addRange(
   db: Db,
@@ -50,10 +55,8 @@ async function addRange(
     const sum = sheetOf(companyId);
     for (const month of sheets) {
       if (dayOfMonth(month.period) > 0) continue;
-      // A day with no copy of its own stands where its month does.
-      const asOf = (day: Period): Uint8Array => (sheets.find(({ period }) => period === day) ?? month).cells;
-      sum.addPacked(end && monthPeriod(end) === month.period ? asOf(end) : month.cells);
-      if (eve && monthPeriod(eve) === month.period) sum.addPacked(asOf(eve), -1);
+      sum.addPacked(end && monthPeriod(end) === month.period ? asOf(end, month, sheets) : month.cells);
+      if (eve && monthPeriod(eve) === month.period) sum.addPacked(asOf(eve, month, sheets), -1);
     }
   }
 }
