@@ -44,12 +44,13 @@ export async function periodComparison(db: Db, filter: Filter, rangeB: DateRange
 }
 
 export async function periodReport(db: Db, filter: Filter): Promise<PeriodReport> {
-  const tally = (await DailySales.load(db, filter.companyIds, [filter])).sum(filter);
+  const sales = await DailySales.load(db, filter.companyIds, [filter]);
+  const [tally, delivery] = [sales.sum(filter), sales.sumOf('delivery', filter)];
   return {
     ...figuresOf(tally),
     dailyAverage: toMoney(divideRounded(tally.total, dayCount(filter))),
-    refunds: toMoney(tally.refunds),
-    channels: { counter: toMoney(exact(tally.total - tally.delivery)), delivery: toMoney(tally.delivery) },
+    refunds: toMoney(sales.sumOf('refunds', filter)),
+    channels: { counter: toMoney(exact(tally.total - delivery)), delivery: toMoney(delivery) },
   };
 }
 

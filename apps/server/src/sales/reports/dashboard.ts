@@ -27,7 +27,7 @@ export async function dashboardReport(db: Db, filter: Filter, at: Timestamp): Pr
   const ofTargets = targetRanges(earlierOf(filter.to, now.date));
   const sales = await DailySales.load(db, filter.companyIds, [filter, baseline, ofTargets.month]);
 
-  const cut = cutOf(filter, baseline, now, () => sales.sum(filter).untimed + sales.sum(baseline).untimed > 0);
+  const cut = cutOf(filter, baseline, now, () => [filter, baseline].some((range) => sales.sumOf('untimed', range) > 0));
   const baselineCut = cut && { ...cut, date: counterpartOf(cut.date, filter, baseline) };
   const currentSide = await loadSide(db, filter, sales, filter, cut);
   const baselineSide = await loadSide(db, filter, sales, baseline, baselineCut);
@@ -35,13 +35,12 @@ export async function dashboardReport(db: Db, filter: Filter, at: Timestamp): Pr
   const companies = await loadCompanies(db, filter);
   const inRange = sales.byCompany(filter);
   const entries = companies.map((company): CompanySales => {
-    const { total, tickets, records } = inRange.get(company.id) ?? emptyTally();
+    const { total, tickets } = inRange.get(company.id) ?? emptyTally();
     const current = currentSide.compared.get(company.id) ?? emptyTally();
     const previous = baselineSide.compared.get(company.id) ?? emptyTally();
-    return { company, total, tickets, hasReported: records > 0, current, previous };
+    return { company, total, tickets, hasReported: inRange.has(company.id), current, previous };
   });
   const reported = entries.filter((entry) => entry.hasReported);
-  const reportedIds = new Set(reported.map(({ company }) => company.id));
   const whole = addTallies(entries);
   const { current, previous } = comparedOver(entries);
 
@@ -65,7 +64,7 @@ export async function dashboardReport(db: Db, filter: Filter, at: Timestamp): Pr
       entries.filter((entry) => entry.company.active || entry.hasReported || entry.previous.total !== 0),
       whole,
     ),
-    units: await unitsOf(db, filter, companies, (id) => reportedIds.has(id)),
+    units: await unitsOf(db, filter, companies, (id) => inRange.has(id)),
     ranking: reported.sort(highestFirst).map((entry) => rank(entry, whole)),
     targets: await targetProgress(db, companies, sales, ofTargets),
   };

@@ -55,7 +55,7 @@ export async function loadSide(
     return { range, hours, compared: sales.byCompany({ from: range.from, to: cut?.date ?? range.to }) };
   }
   const hours = await DayHours.load(db, scope, cut.date);
-  const compared: Side['compared'] = sales.byCompany({ from: range.from, to: addDays(cut.date, -1) });
+  const compared = sales.byCompany({ from: range.from, to: addDays(cut.date, -1) });
   for (const [companyId, onLastDay] of hours.byCompanyBefore(cut.hour)) {
     const before = compared.get(companyId);
     compared.set(companyId, before ? addTallies([before, onLastDay]) : onLastDay);

@@ -10,7 +10,7 @@ export const PAYMENT_METHODS = paymentMethodSchema.options;
 export const HOURS_IN_DAY = 24;
 export const SECONDS_IN_HOUR = 3600;
 
-/** `records` counts tickets and refunds, and `untimed` those of them with no time. */
+/** `records` counts tickets and refunds, so a day has a row exactly when it has any. `untimed` counts those with no time. */
 export const DAY_COLUMNS = { total: 0, tickets: 1, records: 2, untimed: 3, refunds: 4, delivery: 5 } as const;
 
 /** First a total for each payment method. A ticket counts in the segment of its first part. */

@@ -1,4 +1,6 @@
 import { groupBy, monthOf } from '@ffm/models';
+import { sql } from 'kysely';
+import { joinedBytes } from '../../database/joined-values';
 import type { Db } from '../../database/schema';
 import type { Filter } from '../../http/scope';
 import { entryOf } from '../maps';
@@ -12,27 +14,44 @@ import {
   type RunningKind,
   type SheetKind,
 } from './layout';
-import { Sheet } from './sheet';
+import { CELL_BYTES, packedCells, Sheet, type PackedCells } from './sheet';
 
-export interface PackedSheet {
+export interface PackedSheet extends PackedCells {
   companyId: string;
   period: Period;
-  cells: Uint8Array;
 }
 
-export function loadSheets(db: Db, companyIds: string[], kind: SheetKind, periods: Period[]): Promise<PackedSheet[]> {
-  return db
+/** Lists the rows as a JSON array does, in the order in which their cells are joined. */
+const contents = sql<string | null>`string_agg('"' || company_id || '",' || period || ',' || length(cells), ',')`;
+
+export async function loadSheets(
+  db: Db,
+  companyIds: string[],
+  kind: SheetKind,
+  periods: Period[],
+): Promise<PackedSheet[]> {
+  const joined = await db
     .selectFrom('sales_rollups')
-    .select(['company_id as companyId', 'period', 'cells'])
+    .select([contents.as('contents'), joinedBytes(db, 'cells').as('cells')])
     .where('company_id', 'in', companyIds)
     .where('period', 'in', periods)
     .where('kind', '=', kind)
-    .execute();
+    .executeTakeFirstOrThrow();
+  const { view } = packedCells(joined.cells ?? new Uint8Array());
+  const listed = JSON.parse(`[${joined.contents ?? ''}]`) as (string | number)[];
+
+  const sheets: PackedSheet[] = [];
+  for (let index = 0, start = 0; index < listed.length; index += 3) {
+    const end = start + (listed[index + 2] as number) / CELL_BYTES;
+    sheets.push({ companyId: listed[index] as string, period: listed[index + 1] as Period, view, start, end });
+    start = end;
+  }
+  return sheets;
 }
 
 /** A day with no copy of its own stands where its month does. */
-function asOf(day: Period, month: PackedSheet, sheets: PackedSheet[]): Uint8Array {
-  return (sheets.find(({ period }) => period === day) ?? month).cells;
+function asOf(day: Period, month: PackedSheet, sheets: PackedSheet[]): PackedSheet {
+  return sheets.find(({ period }) => period === day) ?? month;
 }
 
 /** Adds each company's part of the filter's range to the sheet that `sheetOf` gives for it. */
@@ -55,7 +74,7 @@ async function addRange(
     const sum = sheetOf(companyId);
     for (const month of sheets) {
       if (dayOfMonth(month.period) > 0) continue;
-      sum.addPacked(end && monthPeriod(end) === month.period ? asOf(end, month, sheets) : month.cells);
+      sum.addPacked(end && monthPeriod(end) === month.period ? asOf(end, month, sheets) : month);
       if (eve && monthPeriod(eve) === month.period) sum.addPacked(asOf(eve, month, sheets), -1);
     }
   }

@@ -1,6 +1,6 @@
 import { exact, tooLarge } from '../exact';
 
-const CELL_BYTES = 8;
+export const CELL_BYTES = 8;
 
 /** No stored cell may pass this, which leaves room to add up years and companies exactly. */
 const MAX_CELL = 1e14;
@@ -34,13 +34,12 @@ export class Sheet {
     return this.addRows(other.cells);
   }
 
-  addPacked(packed: Uint8Array, sign: 1 | -1 = 1): this {
+  addPacked({ view, start, end }: PackedCells, sign: 1 | -1 = 1): this {
     const { width } = this;
-    const view = viewOf(packed);
-    for (let start = 0, end = cellCount(packed); start < end; start += width + 1) {
-      const row = this.rowOf(cellAt(view, start) | 0);
+    for (let cell = start; cell < end; cell += width + 1) {
+      const row = this.rowOf(cellAt(view, cell) | 0);
       for (let column = 0; column < width; column++) {
-        row[column] = exact((row[column] ?? 0) + sign * cellAt(view, start + 1 + column));
+        row[column] = exact((row[column] ?? 0) + sign * cellAt(view, cell + 1 + column));
       }
     }
     return this;
@@ -54,7 +53,7 @@ export class Sheet {
   pack(): Buffer {
     const rows = this.rows().sort(([a], [b]) => a - b);
     const packed = Buffer.allocUnsafe(rows.length * (this.width + 1) * CELL_BYTES);
-    const view = viewOf(packed);
+    const { view } = packedCells(packed);
     let offset = -CELL_BYTES;
     for (const [key, row] of rows) {
       view.setFloat64((offset += CELL_BYTES), key, true);
@@ -79,12 +78,15 @@ export function sumOfColumns(cells: number[], first: number, count: number): num
   return sum;
 }
 
-export function viewOf(packed: Uint8Array): DataView {
-  return new DataView(packed.buffer, packed.byteOffset, packed.byteLength);
+/** A packed sheet: the cells of `view` from `start` up to `end`. */
+export interface PackedCells {
+  view: DataView;
+  start: number;
+  end: number;
 }
 
-export function cellCount(packed: Uint8Array): number {
-  return packed.byteLength / CELL_BYTES;
+export function packedCells({ buffer, byteOffset, byteLength }: Uint8Array): PackedCells {
+  return { view: new DataView(buffer, byteOffset, byteLength), start: 0, end: byteLength / CELL_BYTES };
 }
 
 /** A cell is a safe integer kept in the 8 bytes of a JavaScript number, which hold it exactly. */

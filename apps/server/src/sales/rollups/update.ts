@@ -10,7 +10,7 @@ import {
   type Period,
   type SheetKind,
 } from './layout';
-import { Sheet } from './sheet';
+import { packedCells, Sheet } from './sheet';
 
 export type RollupRow = Omit<Tables['sales_rollups'], 'network_id'>;
 
@@ -44,7 +44,7 @@ export function rowsAfter(kind: SheetKind, changes: DaySheets[], stored: RollupR
   const write = (period: Period, through: Period, cells: Uint8Array, copiedDays: number): void => {
     for (let next = pending[0]; next && next.period <= through; pending.shift(), next = pending[0])
       changeSoFar.addSheet(next[kind]);
-    const sheet = new Sheet(changeSoFar.width).addPacked(cells).addSheet(changeSoFar);
+    const sheet = new Sheet(changeSoFar.width).addPacked(packedCells(cells)).addSheet(changeSoFar);
     rows.push({ company_id: first.companyId, period, kind, copied_days: copiedDays, cells: sheet.pack() });
   };
   for (let day = Math.min(dayOfMonth(first.period), copiedBefore + 1); day <= copiedAfter; day++) {
