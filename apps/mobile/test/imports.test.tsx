@@ -13,7 +13,6 @@ jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSe
 jest.mock('expo-file-system', () => ({
   File: function (uri: string) {
     return {
-      exists: true,
       delete: () => mockDisk.deleted.push(uri),
       open: () => {
         if (mockDisk.denied) throw new Error('Permission denied');

@@ -62,8 +62,8 @@ export function PreviewBody({ preview, companyId, onChoose, onAdjust, onReadAgai
             />
           </Card>
         )}
-        <ProblemList kind="warnings" problems={warnings} namesFiles={namesFiles} />
         <ProblemList kind="errors" problems={errors} count={preview.rowsFailed} namesFiles={namesFiles} />
+        <ProblemList kind="warnings" problems={warnings} namesFiles={namesFiles} />
         <PreviewedInvoices invoices={invoices} />
         <Understanding tables={tables} companyId={companyId} onAdjust={onAdjust} />
       </ScrollBody>

@@ -22,7 +22,7 @@ export function useFilePicker(): FilePicker {
     setFailure(null);
     try {
       // Phones give CSV and XML files many different types, so none is filtered out. The server goes by content.
-      const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+      const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true, base64: false });
       if (!assets?.length) return null;
       const size = assets.reduce((sum, asset) => sum + (asset.size ?? 0), 0);
       if (size <= MAX_UPLOAD_BYTES && assets.length <= MAX_UPLOAD_FILES) {

@@ -8,6 +8,9 @@ export async function checkReadable({ uri }: UploadFile): Promise<void> {
 
 /** Removes the copy that the picker made in the app's cache. */
 export function releaseFile({ uri }: UploadFile): void {
-  const copy = new File(uri);
-  if (copy.exists) copy.delete();
+  try {
+    new File(uri).delete();
+  } catch {
+    // The system may have cleared the cache first.
+  }
 }

@@ -41,7 +41,8 @@ export function separateBody(header: GridRow, below: GridRow[], columns: ColumnM
     }
     const filled = row.cells.map(textOf).filter((text) => /[\p{L}\p{N}]/u.test(text));
     const [first = ''] = filled;
-    if (TOTAL_LABEL.test(foldText(first))) return 'total';
+    const isNamedBeforeDate = isDated(row) && first !== textAt(row, columns.date);
+    if (TOTAL_LABEL.test(foldText(first)) && !isNamedBeforeDate) return 'total';
     if (BALANCE_LABEL.test(first) || repeats(header, row)) return 'note';
     if (/\d{3}/.test(textAt(row, columns.cnpj)) && filled.length > 1) return 'data';
     if (amountColumns.some((column) => hasDigit(row, column) && !/\p{L}{4}/u.test(textAt(row, column)))) {

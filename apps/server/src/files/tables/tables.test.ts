@@ -82,6 +82,10 @@ describe('damaged rows', () => {
     },
   );
 
+  test.each(['01/12/2026', 'Dec 1, 2026'])('a product named "Total…" on %s is a sale', async (date) => {
+    expect((await read(['Produto;Data;Total;Pagamento', `Total Whey;${date};9,00;Total Pass`])).totals).toEqual([900]);
+  });
+
   test("a total line that differs from the rows' sum is reported", async () => {
     const { warnings, table } = await read([CLEAN, 'Total;;99,00;']);
     expect(warnings).toMatchObject([{ code: 'stated_total_differs', values: { stated: '99.00', sum: '30.50' } }]);
