@@ -46,23 +46,19 @@ export const salesChartSchema = z.object({
 });
 export type SalesChart = z.infer<typeof salesChartSchema>;
 
+const sliceFields = { total: moneySchema, tickets: z.number(), share: shareSchema, change: changeSchema };
+
 export const typeCardSchema = z.object({
   establishmentType: establishmentTypeSchema,
   companyCount: z.number(),
-  total: moneySchema,
-  tickets: z.number(),
-  share: shareSchema,
-  change: changeSchema,
+  ...sliceFields,
 });
 export type TypeCard = z.infer<typeof typeCardSchema>;
 
 export const rankedCompanySchema = z.object({
   companyId: idSchema,
   name: z.string(),
-  total: moneySchema,
-  tickets: z.number(),
-  share: shareSchema,
-  change: changeSchema,
+  ...sliceFields,
 });
 export type RankedCompany = z.infer<typeof rankedCompanySchema>;
 

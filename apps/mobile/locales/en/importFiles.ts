@@ -7,6 +7,7 @@ export const importFiles = {
     stated_total_differs: "The file's total line says {{stated, money}}, but its valid rows add up to {{sum, money}}",
     no_file: 'Choose at least one file',
     nothing_to_import: 'This import would change nothing. Its rows may have been imported since the preview',
+    sales_too_large: 'These amounts or quantities add up to more than can be stored. Check them',
     import_not_committed: 'This import was never confirmed',
     preview_outdated: 'Your companies changed after the preview',
     upload_too_large: 'An upload takes up to 100 MB and 5,000 files',

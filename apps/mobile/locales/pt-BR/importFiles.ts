@@ -59,6 +59,7 @@ export const importFiles: typeof english = {
     nfce_test: 'Documentos de homologação não são vendas',
     no_file: 'Escolha ao menos um arquivo',
     nothing_to_import: 'Esta importação não mudaria nada. As linhas podem ter sido importadas depois da prévia',
+    sales_too_large: 'Estes valores ou quantidades somam mais do que é possível salvar. Confira-os',
     import_not_committed: 'Esta importação nunca foi confirmada',
     preview_outdated: 'Suas empresas mudaram depois da prévia',
     upload_too_large: 'Um envio pode ter até 100 MB e 5.000 arquivos',

@@ -21,6 +21,7 @@ export async function listMixedSourceDays(
     .where('company_id', 'in', scope.companyIds)
     .where('source_count', '>', sql.lit(1));
   const { count } = await mixed.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+  if (count === 0) return { items: [], count };
   const days = await mixed
     .innerJoin('companies', 'companies.id', 'sales_days.company_id')
     .select(['company_id as companyId', 'legal_name as legalName', 'trade_name as tradeName', 'date', 'sources'])
