@@ -86,7 +86,6 @@ export const removeAccount = defineWrite(
     const entry = await tx
       .selectFrom('ledger_entries')
       .select('id')
-      .where('network_id', '=', networkId)
       .where('account_id', '=', id)
       .limit(1)
       .executeTakeFirst();

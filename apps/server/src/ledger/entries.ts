@@ -64,10 +64,10 @@ function readEntries(db: Db, filter: Filter, query: TransactionQuery): Promise<E
   let entries = db
     .selectFrom('ledger_entries')
     .selectAll()
-    .where('network_id', '=', filter.networkId)
+    // An account implies its network. Naming both would let SQLite pick the wider of the two indexes.
+    .where((is) => (query.accountId ? is('account_id', '=', query.accountId) : is('network_id', '=', filter.networkId)))
     .where('company_id', 'in', filter.companyIds)
     .where('date', '>=', filter.from);
-  if (query.accountId) entries = entries.where('account_id', '=', query.accountId);
   if (query.direction) entries = entries.where('direction', '=', query.direction);
   // One upper bound only, so that the index is entered at the cursor.
   const after = query.cursor ? readCursor(query.cursor, ['text', 'integer', 'text']) : undefined;

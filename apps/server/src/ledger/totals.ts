@@ -79,13 +79,8 @@ export async function readAccountTotals(db: Db, filter: Filter, accountIds: stri
 /** Recomputes the totals from the entries, an account at a time, and describes each difference. */
 export async function verifyLedgerTotals(db: Db): Promise<string[]> {
   const faults: string[] = [];
-  for (const { id, network_id } of await db.selectFrom('ledger_accounts').select(['id', 'network_id']).execute()) {
-    const entries = await db
-      .selectFrom('ledger_entries')
-      .selectAll()
-      .where('network_id', '=', network_id)
-      .where('account_id', '=', id)
-      .execute();
+  for (const { id } of await db.selectFrom('ledger_accounts').select('id').execute()) {
+    const entries = await db.selectFrom('ledger_entries').selectAll().where('account_id', '=', id).execute();
     const stored = await db.selectFrom('ledger_totals').selectAll().where('account_id', '=', id).execute();
     for (const period of totalsOf(entries).periodsDifferingFrom(stored)) {
       faults.push(`The ledger totals of account ${id} differ from its entries in ${period}`);

@@ -13,7 +13,7 @@ export async function createLedgerTables({ db, table, text, integer }: SchemaKit
     .addUniqueConstraint('ledger_accounts_by_code', ['network_id', 'code'])
     .execute();
 
-  await table('ledger_entries', { clustered: true })
+  await table('ledger_entries')
     .addColumn('network_id', text, ownedBy('networks'))
     .addColumn('date', text, required)
     .addColumn('created_at', integer, required)
@@ -25,13 +25,18 @@ export async function createLedgerTables({ db, table, text, integer }: SchemaKit
     .addColumn('description', text, required)
     .addColumn('batch_id', text)
     .addColumn('source', text)
-    .addPrimaryKeyConstraint('ledger_entries_key', ['network_id', 'date', 'created_at', 'id'])
-    .addUniqueConstraint('ledger_entries_by_id', ['id', 'network_id'])
+    .addPrimaryKeyConstraint('ledger_entries_key', ['id', 'network_id'])
+    .execute();
+  // These two end in the list's filters, so that a row is read only if it belongs on the page.
+  await db.schema
+    .createIndex('ledger_entries_by_date')
+    .on('ledger_entries')
+    .columns(['network_id', 'date', 'created_at', 'id', 'company_id', 'direction'])
     .execute();
   await db.schema
     .createIndex('ledger_entries_by_account')
     .on('ledger_entries')
-    .columns(['network_id', 'account_id', 'date', 'created_at', 'id', 'company_id', 'direction'])
+    .columns(['account_id', 'date', 'created_at', 'id', 'company_id', 'direction'])
     .execute();
   await db.schema
     .createIndex('ledger_entries_by_batch')
