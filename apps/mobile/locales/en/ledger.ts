@@ -83,8 +83,5 @@ export const ledger = {
     chart_changed: 'An account was deleted or archived after the preview. Upload the file again',
     too_many_accounts: 'A chart holds up to 1,000 accounts',
     transaction_imported: 'An imported entry cannot be changed. Undo its import instead',
-    row_account_unknown: 'The account "{{value}}" is not in the chart of accounts',
-    row_account_ambiguous: '"{{value}}" fits more than one account. Use its exact code',
-    row_account_archived: 'The account "{{value}}" is archived',
   },
 };

@@ -85,8 +85,5 @@ export const ledger: typeof english = {
     chart_changed: 'Uma conta foi excluída ou arquivada depois da prévia. Envie o arquivo de novo',
     too_many_accounts: 'Um plano tem no máximo 1.000 contas',
     transaction_imported: 'Um lançamento importado não pode ser alterado. Desfaça a importação dele',
-    row_account_unknown: 'A conta "{{value}}" não está no plano de contas',
-    row_account_ambiguous: '"{{value}}" corresponde a mais de uma conta. Use o código exato',
-    row_account_archived: 'A conta "{{value}}" está arquivada',
   },
 };
