@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { AlertHost } from '@/components/alerts/AlertHost';
 import { ConfirmHost } from '@/components/dialogs/ConfirmHost';
 import { ToastHost } from '@/components/dialogs/ToastHost';
 import { AppProviders } from '@/context/AppProviders';
@@ -30,6 +31,7 @@ export default function AppRoot(): ReactElement | null {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
+      <AlertHost />
       <ConfirmHost />
       <ToastHost />
     </AppProviders>

@@ -3,6 +3,8 @@ import { closeOfflineCache } from '@/services/core/offlineCache';
 import { queryClient } from '@/services/core/queryClient';
 import { storeTokens } from '@/services/core/tokens';
 import { tokenVault } from '@/services/core/tokenVault';
+import { endBursts } from '@/services/push/showAlerts';
+import { useAlerts } from '@/stores/alerts';
 import { useConnection } from '@/stores/connection';
 import { useFilters } from '@/stores/filter';
 import { useOverlays } from '@/stores/overlays';
@@ -12,8 +14,9 @@ import { useSession } from '@/stores/session';
 /** Loses what closing the app loses, and keeps what the device has stored. */
 export async function forgetMemory() {
   closeOfflineCache();
+  endBursts();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  for (const store of [useConnection, useFilters, useOverlays, usePreferences, useSession] as any[]) {
+  for (const store of [useAlerts, useConnection, useFilters, useOverlays, usePreferences, useSession] as any[]) {
     store.setState(store.getInitialState(), true);
   }
   queryClient.clear();

@@ -43,3 +43,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+
+jest.mock('expo-notifications', () => require('./fakes/phone').notifications);
+jest.mock('expo-background-task', () => require('./fakes/phone').backgroundTask);
+jest.mock('expo-task-manager', () => require('./fakes/phone').taskManager);

@@ -57,6 +57,9 @@ export const catchUpSchema = listOf(notificationSchema)
   .extend({ cursor: inboxCursorSchema });
 export type CatchUp = z.infer<typeof catchUpSchema>;
 
+/** How many alerts the demo's script holds. */
+export const SCRIPTED_STEPS = 3;
+
 export const notificationEndpoints = {
   list: endpoint({
     method: 'GET',
@@ -104,6 +107,14 @@ export const notificationEndpoints = {
     access: 'user',
     body: z.partialRecord(alertTypeSchema, z.boolean()),
     response: alertPreferencesSchema,
+  }),
+  playScript: endpoint({
+    method: 'POST',
+    path: '/notifications/scripted',
+    summary: "In the demo only: write one alert of its script to the caller's inbox",
+    access: 'read',
+    body: z.object({ step: z.int().min(0).lt(SCRIPTED_STEPS) }),
+    response: listOf(notificationSchema),
   }),
   catchUp: endpoint({
     method: 'POST',

@@ -6,7 +6,7 @@ import { amountSchema, moneySchema } from './money';
 export const targetSpanSchema = z.enum(['day', 'month']);
 export type TargetSpan = z.infer<typeof targetSpanSchema>;
 
-export const targetAmountSchema = amountSchema.refine((amount) => /^[\d.]*[1-9]/.test(amount), 'not_positive');
+export const targetAmountSchema = amountSchema.refine((amount) => /^[\d.]*[1-9]/.test(amount), 'amount_not_positive');
 
 export const salesTargetSchema = z.object({ companyId: idSchema, span: targetSpanSchema, amount: moneySchema });
 export type SalesTarget = z.infer<typeof salesTargetSchema>;

@@ -1,9 +1,11 @@
+export { alerts } from './alerts';
 export { auth } from './auth';
 export { bi } from './bi';
 export { common } from './common';
 export { companies } from './companies';
 export { dashboard } from './dashboard';
 export { delivery } from './delivery';
+export { feedKeys } from './feedKeys';
 export { filter } from './filter';
 export { importFiles } from './importFiles';
 export { imports } from './imports';
@@ -16,3 +18,4 @@ export { networks } from './networks';
 export { products } from './products';
 export { reports } from './reports';
 export { settings } from './settings';
+export { targets } from './targets';

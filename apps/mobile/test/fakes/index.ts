@@ -1,3 +1,4 @@
+import { fakeAlerts } from './alerts';
 import { fakeSales } from './sales';
 import { fakeSession } from './session';
 import { freshWorld, world } from './world';
@@ -5,6 +6,7 @@ import { freshWorld, world } from './world';
 /** What every test starts with. A subject's own tests add their handlers with `backend.on`. */
 export function installFakes() {
   Object.assign(world, freshWorld());
+  fakeAlerts();
   fakeSales();
   fakeSession();
 }

@@ -117,3 +117,16 @@ test('alerts are kept for 90 days', async () => {
   }
   expect(counts).toEqual([1, 0]);
 });
+
+test('only the demo takes scripted alerts', async () => {
+  const { admin } = await createNetwork(server.url);
+  const play = (step) => admin.send('POST', '/notifications/scripted', { body: { step } });
+  expect((await play(0)).status).toBe(404);
+
+  server.services.settings.isDemo = true;
+  const played = [];
+  for (const step of [0, 1, 2]) played.unshift(...(await play(step)).body.items);
+  server.services.settings.isDemo = false;
+  expect(played).toHaveLength(3);
+  expect(await inboxOf(admin)).toEqual(played);
+});

@@ -3,6 +3,7 @@ import { deviceRoutes } from './devices';
 import { feedKeyRoutes } from './feed-keys';
 import { inboxRoutes } from './inbox';
 import { preferenceRoutes } from './preferences';
+import { scriptRoutes } from './script';
 import { targetRoutes } from './targets';
 
 export const alertRoutes: Route[] = [
@@ -10,5 +11,6 @@ export const alertRoutes: Route[] = [
   ...feedKeyRoutes,
   ...inboxRoutes,
   ...preferenceRoutes,
+  ...scriptRoutes,
   ...targetRoutes,
 ];

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AlertBell } from '@/components/alerts/AlertBell';
 import { DashboardCards } from '@/components/dashboard/DashboardCards';
 import { DataScreen } from '@/components/layout/DataScreen';
 import { useNetwork } from '@/hooks/core/useAccess';
@@ -6,7 +7,7 @@ import { useDashboard } from '@/hooks/dashboard/useDashboard';
 
 export default function SalesDashboard(): ReactElement {
   return (
-    <DataScreen title={useNetwork().name} query={useDashboard()} width="wide">
+    <DataScreen title={useNetwork().name} query={useDashboard()} actions={<AlertBell />} width="wide">
       {(dashboard) => <DashboardCards dashboard={dashboard} />}
     </DataScreen>
   );
