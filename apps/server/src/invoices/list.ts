@@ -2,7 +2,7 @@ import { toMoney, type InvoiceListItem, type InvoicePage, type InvoiceStatus } f
 import type { Db } from '../database/schema';
 import { pageOf, readCursor } from '../http/paging';
 import type { Filter } from '../http/scope';
-import { matchSearch } from './search';
+import { searchInvoices, type InvoiceQuery } from './search';
 import type { InvoiceRow } from './store';
 import { amountSums, readTotals, toSummary, type BucketSums } from './totals';
 
@@ -30,39 +30,55 @@ export function toListItem(row: InvoiceRow): InvoiceListItem {
   };
 }
 
+type SortKey = [issueDate: string, issueOrder: string, id: string];
+
+function within(source: InvoiceQuery, filter: Filter, status?: InvoiceStatus, after?: SortKey): InvoiceQuery {
+  let query = source.where('company_id', 'in', filter.companyIds).where('issue_date', '>=', filter.from);
+  if (status) query = query.where('status', '=', status);
+  // One upper bound only, so that a late page starts at its cursor and not at the top of the range.
+  return after && after[0] <= filter.to
+    ? query.where((is) => is(is.refTuple('issue_date', 'issue_order', 'id'), '<', is.tuple(...after)))
+    : query.where('issue_date', '<=', filter.to);
+}
+
+function sumsOf(query: InvoiceQuery): Promise<BucketSums[]> {
+  return query
+    .select(({ fn }) => ['bucket', fn.countAll<number>().as('count'), ...amountSums])
+    .groupBy('bucket')
+    .execute();
+}
+
+function newest(query: InvoiceQuery, count: number): InvoiceQuery {
+  return query.orderBy('issue_date', 'desc').orderBy('issue_order', 'desc').orderBy('id', 'desc').limit(count);
+}
+
 export async function listInvoices(db: Db, filter: Filter, options: ListOptions): Promise<InvoicePage> {
   const { status, cursor, limit } = options;
   const search = options.search?.trim();
-  let matching = db
-    .selectFrom('invoices')
-    .where('network_id', '=', filter.networkId)
-    .where('issue_date', '>=', filter.from)
-    .where('company_id', 'in', filter.companyIds);
-  if (status) matching = matching.where('status', '=', status);
-  if (search) matching = matching.where(await matchSearch(db, filter.networkId, search));
-
   const after = cursor ? readCursor(cursor, ['text', 'text', 'text']) : undefined;
-  // One upper bound only, so that a late page starts at its cursor and not at the top of the range.
-  matching =
-    after && after[0] <= filter.to
-      ? matching.where((is) => is(is.refTuple('issue_date', 'issue_order', 'id'), '<', is.tuple(...after)))
-      : matching.where('issue_date', '<=', filter.to);
+  const invoices = db.selectFrom('invoices');
+  const sources = search
+    ? await searchInvoices(db, filter.networkId, search)
+    : [invoices.where('network_id', '=', filter.networkId)];
+  const parts = sources.map((source) => within(source, filter, status, after));
 
-  const sumMatching = (): Promise<BucketSums[]> =>
-    matching
-      .select(({ fn }) => ['bucket', fn.countAll<number>().as('count'), ...amountSums])
-      .groupBy('bucket')
-      .execute();
-  const summary = after ? null : toSummary(await (search ? sumMatching() : readTotals(db, filter, status)));
+  const sums = (): Promise<BucketSums[][]> =>
+    Promise.all(search ? parts.map(sumsOf) : [readTotals(db, filter, status)]);
+  const summary = after ? null : toSummary((await sums()).flat());
   if (summary?.count === 0) return { items: [], nextCursor: null, summary };
 
-  const found = await matching
+  // Ids first, so that only the rows of the page are read whole.
+  const candidates = await Promise.all(
+    parts.map((part) =>
+      newest(part, limit + 1)
+        .select('id')
+        .execute(),
+    ),
+  );
+  const ids = candidates.flat().map(({ id }) => id);
+  const found = await newest(invoices.where('id', 'in', ids), limit + 1)
     .selectAll()
-    .orderBy('issue_date', 'desc')
-    .orderBy('issue_order', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
     .execute();
-  const { rows, nextCursor } = pageOf(found, limit, (row) => [row.issue_date, row.issue_order, row.id]);
+  const { rows, nextCursor } = pageOf(found, limit, (row): SortKey => [row.issue_date, row.issue_order, row.id]);
   return { items: rows.map(toListItem), nextCursor, summary };
 }

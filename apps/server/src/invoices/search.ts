@@ -1,19 +1,24 @@
 import { foldText, isValidCnpj, unmaskCnpj } from '@ffm/models';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../database/schema';
+import { BUCKETS } from './totals';
 
-export type InvoiceCondition = (is: ExpressionBuilder<Tables, 'invoices'>) => Expression<SqlBool>;
+export type InvoiceQuery = SelectQueryBuilder<Tables, 'invoices', object>;
 
 const MIN_CNPJ_PART = 5;
 /** Longer than any invoice number. */
 const MIN_KEY_PART = 10;
 
-/** Matches every word in the issuer's name, part of its CNPJ, the whole number, or part of the key. */
-export async function matchSearch(db: Db, networkId: string, search: string): Promise<InvoiceCondition> {
-  // Only letters and digits are kept, so nothing typed can act as a wildcard.
-  const words = foldText(search).match(/[\p{L}\p{N}]+/gu) ?? [];
-  const code = /^[0-9A-Z]*\d[0-9A-Z]*$/.exec(unmaskCnpj(search))?.[0] ?? '';
+/** Names every bucket, because the index by issuer starts with that column. */
+export function invoicesOfIssuers(db: Db, networkId: string, issuerIds: string[]): InvoiceQuery {
+  return db
+    .selectFrom('invoices')
+    .where('network_id', '=', networkId)
+    .where('bucket', 'in', BUCKETS)
+    .where('issuer_id', 'in', issuerIds);
+}
 
+async function findIssuers(db: Db, networkId: string, words: string[], code: string): Promise<string[]> {
   const issuers = await db
     .selectFrom('invoice_issuers')
     .select('id')
@@ -25,13 +30,31 @@ export async function matchSearch(db: Db, networkId: string, search: string): Pr
       ]),
     )
     .execute();
-  const issuerIds = issuers.map(({ id }) => id);
+  return issuers.map(({ id }) => id);
+}
 
-  return (is) => {
-    const ways = issuerIds.length > 0 ? [is('issuer_id', 'in', issuerIds)] : [];
-    if (/^\d{1,9}$/.test(code)) ways.push(is('number', '=', String(Number(code))));
-    else if (code.length === 44) ways.push(is('access_key', '=', code));
-    else if (code.length >= MIN_KEY_PART && !isValidCnpj(code)) ways.push(is('access_key', 'like', `%${code}%`));
-    return is.or(ways);
-  };
+function invoicesWithCode(db: Db, networkId: string, code: string): InvoiceQuery | undefined {
+  const invoices = db.selectFrom('invoices').where('network_id', '=', networkId);
+  if (/^\d{1,9}$/.test(code)) return invoices.where('number', '=', String(Number(code)));
+  if (code.length === 44) return invoices.where('access_key', '=', code);
+  if (code.length >= MIN_KEY_PART && !isValidCnpj(code)) return invoices.where('access_key', 'like', `%${code}%`);
+  return undefined;
+}
+
+/**
+ * Matches every word in the issuer's name, part of its CNPJ, the whole number, or part of the key.
+ * Answers queries that share no invoice, since each can then use its own index.
+ */
+export async function searchInvoices(db: Db, networkId: string, search: string): Promise<InvoiceQuery[]> {
+  // Only letters and digits are kept, so nothing typed can act as a wildcard.
+  const words = foldText(search).match(/[\p{L}\p{N}]+/gu) ?? [];
+  const unmasked = unmaskCnpj(search);
+  const code = /^[0-9A-Z]+$/.test(unmasked) && /\d/.test(unmasked) ? unmasked : '';
+
+  const issuerIds = await findIssuers(db, networkId, words, code);
+  const coded = (await invoicesWithCode(db, networkId, code)?.select('id').execute()) ?? [];
+  const codedIds = coded.map(({ id }) => id);
+  const others = db.selectFrom('invoices').where('id', 'in', codedIds).where('issuer_id', 'not in', issuerIds);
+  // A page of no issuer's invoices would read the whole range to find nothing.
+  return issuerIds.length > 0 ? [invoicesOfIssuers(db, networkId, issuerIds), others] : [others];
 }

@@ -5,6 +5,7 @@ import { newId } from '../ids';
 import type { Writing } from '../workers/tasks';
 import { describeCopy, readStoredXml, shortHash, type InvoiceCopy } from './copies';
 import { appliesTo, findEvents, statusOf, type StoredEvent } from './events';
+import { invoicesOfIssuers } from './search';
 import { TAX_COLUMNS, updateTotals, type Amounts } from './totals';
 
 export type InvoiceRow = Tables['invoices'];
@@ -174,11 +175,10 @@ async function updateIssuers(
   await insertMany('invoice_issuers', issuers, { key: ['network_id', 'id'] });
 
   const candidates = removed.map((row) => row.issuer_id);
-  const invoices = tx.selectFrom('invoices').select('issuer_id').where('network_id', '=', networkId);
   await tx
     .deleteFrom('invoice_issuers')
     .where('network_id', '=', networkId)
     .where('id', 'in', candidates)
-    .where('id', 'not in', invoices.where('issuer_id', 'in', candidates))
+    .where('id', 'not in', invoicesOfIssuers(tx, networkId, candidates).select('issuer_id'))
     .execute();
 }

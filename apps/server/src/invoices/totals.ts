@@ -1,6 +1,6 @@
 import {
-  groupBy,
   INVOICE_TAXES,
+  invoiceKindSchema,
   toMoney,
   type Centavos,
   type InvoiceStatus,
@@ -27,7 +27,8 @@ export const TAX_COLUMNS: Record<InvoiceTax, InvoiceAmountColumn> = {
   is: 'selective',
 };
 const AMOUNT_COLUMNS: InvoiceAmountColumn[] = ['total', ...Object.values(TAX_COLUMNS)];
-const NO_AMOUNTS = Object.fromEntries(AMOUNT_COLUMNS.map((column) => [column, 0])) as Amounts;
+
+export const BUCKETS: InvoiceBucket[] = [...invoiceKindSchema.options, 'uncounted'];
 
 export type Amounts = Record<InvoiceAmountColumn, Centavos>;
 export type BucketSums = Amounts & { bucket: InvoiceBucket; count: number };
@@ -94,15 +95,15 @@ export async function readTotals(db: Db, filter: Filter, status: InvoiceStatus |
 }
 
 export function toSummary(sums: BucketSums[]): InvoiceSummary {
-  const byBucket = groupBy(sums, ({ bucket }) => bucket);
+  const sumOf = (bucket: InvoiceBucket, column: InvoiceAmountColumn | 'count'): number =>
+    sums.reduce((sum, row) => sum + (row.bucket === bucket ? row[column] : 0), 0);
   function totalOf(bucket: InvoiceBucket): InvoiceTotal {
-    const row = byBucket.get(bucket)?.[0] ?? { count: 0, ...NO_AMOUNTS };
-    const taxes = INVOICE_TAXES.map((tax) => [tax, toMoney(row[TAX_COLUMNS[tax]])]);
+    const taxes = INVOICE_TAXES.map((tax) => [tax, toMoney(sumOf(bucket, TAX_COLUMNS[tax]))]);
     return {
-      count: row.count,
-      value: toMoney(row.total),
+      count: sumOf(bucket, 'count'),
+      value: toMoney(sumOf(bucket, 'total')),
       taxes: Object.fromEntries(taxes) as InvoiceTotal['taxes'],
-      taxTotal: toMoney(INVOICE_TAXES.reduce((sum, tax) => sum + row[TAX_COLUMNS[tax]], 0)),
+      taxTotal: toMoney(INVOICE_TAXES.reduce((sum, tax) => sum + sumOf(bucket, TAX_COLUMNS[tax]), 0)),
     };
   }
   return {
@@ -110,6 +111,6 @@ export function toSummary(sums: BucketSums[]): InvoiceSummary {
     purchases: totalOf('purchase'),
     returns: totalOf('return'),
     entryNotes: totalOf('entry'),
-    uncounted: byBucket.get('uncounted')?.[0].count ?? 0,
+    uncounted: sumOf('uncounted', 'count'),
   };
 }

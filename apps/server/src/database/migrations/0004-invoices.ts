@@ -70,7 +70,9 @@ export async function createInvoiceTables({ db, table, text, integer, bytes }: S
     .addPrimaryKeyConstraint('invoices_key', ['network_id', 'issue_date', 'issue_order', 'id'])
     .execute();
   await index('invoices_by_access_key', 'invoices', ['network_id', 'access_key']).unique().execute();
-  await index('invoices_by_issuer', 'invoices', ['network_id', 'issuer_id', 'issue_date']).execute();
+  // Holds all that a search by issuer filters, sorts and sums, already grouped by bucket.
+  const searched = ['issuer_id', 'issue_date', 'issue_order', 'id', 'company_id', 'status'];
+  await index('invoices_by_issuer', 'invoices', ['network_id', 'bucket', ...searched, ...AMOUNTS]).execute();
   await index('invoices_by_number', 'invoices', ['network_id', 'number']).execute();
 
   await table('invoice_prices', { clustered: true })
