@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { OperatorError, readSettings, type Settings } from '../settings';
+import { demo } from './demo';
 import { backup, move, restore, verify } from './maintenance';
 import { printResetLink } from './reset-password';
 import { packagedBuild, serve } from './serve';
@@ -15,6 +16,13 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .action(() => serve(settings()));
+
+program
+  .command('demo')
+  .description('serve an invented network, with sales arriving live')
+  .option('--lan', 'also serve it to the local network, over plain HTTP')
+  .option('--dir <folder>', "the demo's own data folder, erased at each start", 'demo-data')
+  .action(demo);
 
 program
   .command('backup <file>')
