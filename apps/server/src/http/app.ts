@@ -20,6 +20,13 @@ function logRequests(app: FastifyInstance): void {
   });
 }
 
+/** A connection that is busy when the server stops would otherwise stay open, idle, and hold up the exit. */
+function hangUpWhenClosing(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => void (isClosing = true));
+  app.addHook('onResponse', async ({ raw }) => void (isClosing && raw.socket.end()));
+}
+
 async function protect(app: FastifyInstance, { publicUrl, tlsProxy }: Settings): Promise<void> {
   await app.register(helmet, {
     hsts: publicUrl.startsWith('https:') && { maxAge: 31_536_000 },
@@ -62,6 +69,7 @@ export async function createApp(settings: Settings, version: string): Promise<Fa
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   logRequests(app);
+  hangUpWhenClosing(app);
   await protect(app, settings);
   await app.register(cookie);
   await app.register(multipart);
