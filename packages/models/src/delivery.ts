@@ -13,7 +13,10 @@ export type DeliveryStatus = z.infer<typeof deliveryStatusSchema>;
 export const fedOrderSchema = z.object({
   platform: lineSchema(60),
   externalId: lineSchema(100),
-  placedAt: z.iso.datetime({ offset: true, local: true, error: 'invalid_date' }).regex(/^20/, 'invalid_date').describe("With no offset, it is in the network's time zone"),
+  placedAt: z.iso
+    .datetime({ offset: true, local: true, error: 'invalid_date' })
+    .regex(/^20/, 'invalid_date')
+    .describe("With no offset, it is in the network's time zone"),
   value: amountSchema.refine((value) => !value.startsWith('-'), 'invalid_amount'),
   status: deliveryStatusSchema,
   prepMinutes: z.int().min(0).max(1440).nullish(),
