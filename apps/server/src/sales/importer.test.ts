@@ -34,6 +34,27 @@ describe('identity', () => {
     expect(again).toMatchObject({ rowsOk: 4, rowsDuplicate: 1, total: '40.00', keepable: { rows: 0 } });
   });
 
+  test('rows with no id still match once a spreadsheet has dropped their seconds, in either order', async () => {
+    const exported = ['12:00:10', '12:00:40', '12:01:00'].map((time) => row({ time }));
+    const resaved = ['12:00', '12:00', '12:01'].map((time) => row({ time }));
+    for (const [first, second] of [
+      [exported, resaved],
+      [resaved, exported],
+    ]) {
+      const { admin, load, undo } = await setUp();
+      const batch = await load(...first);
+      expect(await load(...second, row({ time: '12:02' }))).toMatchObject({ rowsOk: 1, rowsDuplicate: 3 });
+      await undo(batch);
+      expect(await sold(admin)).toEqual(['40.00', 4]);
+    }
+  });
+
+  test('rows with no id at different seconds of a minute are different sales', async () => {
+    const { load } = await setUp();
+    await load(row({ time: '12:00:10' }));
+    expect(await load(row({ time: '12:00:40' }))).toMatchObject({ rowsOk: 1, rowsDuplicate: 0 });
+  });
+
   test('a stored sale with another total fails on each of its rows, in line order with the other errors', async () => {
     const { admin, load } = await setUp();
     await load(row({ sale_id: 1 }));
@@ -146,7 +167,24 @@ describe('refunds and cancellations', () => {
     expect((await commit(await preview(row({ status: 'cancelled' })))).body.code).toBe('nothing_to_import');
   });
 
-  test('an NFC-e cancelled past midnight is taken out of the day before', async () => {
+  test('a sale listed as approved and later as cancelled is out, and a payment made again is in', async () => {
+    const { admin, load, undo } = await setUp();
+    await load(row({ sale_id: 1 }));
+    const statement = await load(
+      row({ sale_id: 1 }),
+      row({ sale_id: 1, time: '12:20', status: 'Cancelada' }),
+      row({ sale_id: 2, total: '20.00', time: '13:20', status: 'Estornada' }),
+      row({ sale_id: 2, total: '20.00', time: '13:00' }),
+      row({ sale_id: 3, total: '7.00', time: '14:00', status: 'Cancelada' }),
+      row({ sale_id: 3, total: '7.00', time: '14:01' }),
+    );
+    expect(statement).toMatchObject({ rowsOk: 1, rowsIgnored: 5, cancels: { sales: 1, total: '10.00' } });
+    expect(await sold(admin)).toEqual(['7.00', 1]);
+    await undo(statement);
+    expect(await sold(admin)).toEqual(['10.00', 1]);
+  });
+
+  test.each(['2025-03-11', '2025-03-17', '2025-04-05'])('an NFC-e cancelled on %s leaves its own day', async (date) => {
     const { admin } = await setUp();
     const items = [{ code: 'B1', description: 'Burger', quantity: '1', unitPrice: '25.00' }];
     const receipt: any = {
@@ -158,7 +196,7 @@ describe('refunds and cancellations', () => {
     };
     await admin.importFiles('sales', { name: 'sale.xml', bytes: invoiceXml(receipt) });
     expect(await sold(admin)).toEqual(['25.00', 1]);
-    const bytes = eventXml({ accessKey: inventedKey(receipt), occurredAt: '2025-03-11T00:05:00-03:00' });
+    const bytes = eventXml({ accessKey: inventedKey(receipt), occurredAt: `${date}T00:05:00-03:00` });
     await admin.importFiles('sales', { name: 'cancellation.xml', bytes });
     expect(await sold(admin)).toEqual(['0.00', 0]);
   });

@@ -4,9 +4,11 @@ import { NFCE_SOURCE, type SalesFile } from '../files/readings';
 import type { CompanyScope } from '../http/scope';
 import { loadComparison } from './store/compare';
 
+const MAX_DAYS_LATE = 31;
+
 /**
- * An NFC-e's cancellation event bears its own date, which is the day after its sale's when it was sent past midnight.
- * An NFC-e's number is never reused, so such an event is moved to the day before if its document is stored there.
+ * An NFC-e's cancellation event bears its own date, and one by substitution or out of time comes days after its sale.
+ * An NFC-e's number is never reused, so such an event is moved to the earlier day on which its document is stored.
  */
 export async function redateLateCancellations(db: Db, scope: CompanyScope, files: SalesFile[]): Promise<void> {
   const events = files
@@ -14,7 +16,13 @@ export async function redateLateCancellations(db: Db, scope: CompanyScope, files
     .filter((sale) => sale.cancelled && sale.parts.length === 0);
   if (events.length === 0) return;
 
-  const sales = events.map((event) => ({ ...event, date: addDays(event.date, -1), event }));
+  const sales = events.flatMap((event) =>
+    Array.from({ length: MAX_DAYS_LATE }, (_, days) => ({
+      ...event,
+      date: addDays(event.date, days - MAX_DAYS_LATE),
+      event,
+    })),
+  );
   const { offered, stored } = await loadComparison(db, scope, [{ source: NFCE_SOURCE, sales }]);
   const documents = new Set(
     stored.filter((claim) => claim.source === NFCE_SOURCE && !claim.cancels).map(({ identity }) => identity),

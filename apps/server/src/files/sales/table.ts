@@ -6,7 +6,7 @@ import type { SaleInFile, SalesReading } from '../readings';
 import type { Table } from '../tables/table';
 import { TableReader } from '../tables/table-reader';
 import { readSaleRows, type SaleRow } from './rows';
-import { groupIntoTickets, type Ticket } from './tickets';
+import { groupIntoTickets, liveRowsOf, type Ticket } from './tickets';
 import { addsUpTo, decideTotalsMode, hasOneAmount, listedValueOf } from './totals-mode';
 
 export function readSalesTable(table: Table, context: ReadingContext, reading: SalesReading): void {
@@ -17,7 +17,7 @@ export function readSalesTable(table: Table, context: ReadingContext, reading: S
   let sum = 0;
 
   for (const ticket of tickets) {
-    const live = ticket.filter(({ status }) => status === 'live');
+    const live = liveRowsOf(ticket);
     const fault = ticket[0].fault ?? faultOfTotals(live, mode);
     if (fault) {
       for (const row of ticket) reader.fail(row.fault ?? fault, row.line);

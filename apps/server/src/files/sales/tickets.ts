@@ -40,6 +40,19 @@ export function groupIntoTickets(rows: SaleRow[]): Ticket[] {
   return tickets;
 }
 
+/**
+ * The rows that count. A statement lists a cancelled sale twice, as approved and later as cancelled, and then none does.
+ * A cancelled item, or a payment that was cancelled and made again, drops only its own row.
+ */
+export function liveRowsOf(ticket: Ticket): SaleRow[] {
+  const live = ticket.filter(({ status }) => status === 'live');
+  if (live.length === ticket.length || ticket.some(({ item }) => item)) return live;
+  const lastSecond = live.reduce((last, { secondOfDay }) => Math.max(last, secondOfDay ?? Infinity), 0);
+  const later = ticket.filter(({ status, secondOfDay }) => status === 'cancelled' && (secondOfDay ?? 0) > lastSecond);
+  const amountOf = (rows: SaleRow[]): number => rows.reduce((sum, { amount }) => sum + amount, 0);
+  return later.length > 0 && amountOf(later) === amountOf(live) ? [] : live;
+}
+
 function failBecauseOf(bad: SaleRow, ticket: Ticket): void {
   for (const row of ticket) row.fault ??= new Fault('row_sale_failed', { line: String(bad.line) });
 }

@@ -45,7 +45,10 @@ export function countedClaims(claims: StoredClaim[]): StoredClaim[] {
   return bySale(claims).flatMap((ofSale) => countedClaim(ofSale) ?? []);
 }
 
-/** A sale with an id is known by its terminal and id, a refund apart from its sale. Any other is known by its content. */
+/**
+ * A sale with an id is known by its terminal and id, a refund apart from its sale. Any other is known by its content,
+ * with its time to the minute: `Twins` compares the seconds.
+ */
 export function identityOf(dayKey: number, sale: IncomingSale): string {
   const terminal = codeKeyOf(sale.terminal ?? '');
   if (sale.externalId !== null) {
@@ -53,7 +56,8 @@ export function identityOf(dayKey: number, sale: IncomingSale): string {
   }
   const parts = sale.parts.map((part) => [foldText(part.segment ?? ''), part.paymentMethod, part.amount]);
   const items = sale.items.map((item) => [codeKeyOf(item.sku), item.quantity, item.revenue]);
-  const content = JSON.stringify([terminal, sale.secondOfDay, sale.channel, parts, items]);
+  const minute = sale.secondOfDay === null ? null : Math.floor(sale.secondOfDay / 60);
+  const content = JSON.stringify([terminal, minute, sale.channel, parts, items]);
   return `${dayKey}:#${hash('sha256', content, 'base64url').slice(0, 16)}`;
 }
 

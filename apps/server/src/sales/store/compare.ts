@@ -14,6 +14,7 @@ import {
   type StoredClaim,
 } from './claims';
 import { loadDaysOf, type SalesDay } from './days';
+import { Twins } from './twins';
 
 /** The sales of one file, or of one request of the feed. */
 export interface Offer<Sale extends IncomingSale> {
@@ -90,6 +91,7 @@ interface Claim extends Pick<SaleRow, 'turn' | 'cancels' | 'total'> {
 
 interface KnownSale {
   copy: number;
+  second: number | null;
   claims: Claim[];
 }
 
@@ -97,7 +99,7 @@ interface KnownSale {
 class Judge<Sale extends IncomingSale> {
   private readonly known = new Map<string, KnownSale[]>();
   private readonly coverage = new Map<SalesDay, Map<string, number>>();
-  private readonly seenInOffer = new Map<Offer<Sale>, Map<string, number>>();
+  private readonly unmatched = new Map<Offer<Sale>, Map<string, Twins<KnownSale>>>();
 
   constructor(
     stored: StoredClaim[],
@@ -107,7 +109,7 @@ class Judge<Sale extends IncomingSale> {
     for (const claim of stored) {
       const { identity, copy, turn, cancels, total } = claim;
       const copies = entryOf(this.known, identity, () => []);
-      if (copies.at(-1)?.copy !== copy) copies.push({ copy, claims: [] });
+      if (copies.at(-1)?.copy !== copy) copies.push({ copy, second: claim.second, claims: [] });
       copies
         .at(-1)
         ?.claims.push({ turn, cancels, total, own: isFeed && claim.supplier === FEED_SUPPLIER, stored: claim });
@@ -116,7 +118,7 @@ class Judge<Sale extends IncomingSale> {
 
   cancel(verdict: Verdict<Sale>): void {
     if (verdict.sale.externalId === null) return;
-    const known = this.known.get(verdict.identity)?.[0] ?? this.open(verdict.identity);
+    const known = this.known.get(verdict.identity)?.[0] ?? this.open(verdict);
     verdict.cancelled = countedClaim(known.claims)?.stored;
     if (verdict.cancelled) {
       verdict.outcome = 'cancels';
@@ -139,26 +141,24 @@ class Judge<Sale extends IncomingSale> {
   private match({ sale, offer, identity }: Verdict<Sale>): KnownSale | undefined {
     if (sale.externalId !== null) return this.known.get(identity)?.[0];
     if (this.keepDuplicates) return undefined;
-    const seen = entryOf(this.seenInOffer, offer, () => new Map<string, number>());
-    const nth = seen.get(identity) ?? 0;
-    seen.set(identity, nth + 1);
-    return this.known.get(identity)?.[nth];
+    const unmatched = entryOf(this.unmatched, offer, () => new Map<string, Twins<KnownSale>>());
+    return entryOf(unmatched, identity, () => new Twins(this.known.get(identity) ?? [])).take(sale.secondOfDay);
   }
 
   private add(verdict: Verdict<Sale>): void {
-    const { day, offer, identity } = verdict;
+    const { day, offer } = verdict;
     if (!this.isFeed && !this.keepDuplicates && this.isCoveredByOther(day, offer.source)) {
       verdict.outcome = 'held_back';
       return;
     }
     verdict.outcome = 'added';
     this.cover(day, offer.source, 1);
-    this.claim(this.open(identity), verdict);
+    this.claim(this.open(verdict), verdict);
   }
 
-  private open(identity: string): KnownSale {
+  private open({ identity, sale }: Verdict<Sale>): KnownSale {
     const copies = entryOf(this.known, identity, () => []);
-    const known = { copy: (copies.at(-1)?.copy ?? -1) + 1, claims: [] };
+    const known = { copy: (copies.at(-1)?.copy ?? -1) + 1, second: sale.secondOfDay, claims: [] };
     copies.push(known);
     return known;
   }
