@@ -55,6 +55,12 @@ describe('identity', () => {
     expect(await load(row({ time: '12:00:40' }))).toMatchObject({ rowsOk: 1, rowsDuplicate: 0 });
   });
 
+  test('a word that stands for no number joins no rows', async () => {
+    const { admin, load } = await setUp();
+    await load(...['S/N', 's/n', 'N/A', 'N/A', 'NULL', 'null'].map((id) => row({ sale_id: id })));
+    expect(await sold(admin)).toEqual(['60.00', 6]);
+  });
+
   test('a stored sale with another total fails on each of its rows, in line order with the other errors', async () => {
     const { admin, load } = await setUp();
     await load(row({ sale_id: 1 }));
@@ -182,6 +188,19 @@ describe('refunds and cancellations', () => {
     expect(await sold(admin)).toEqual(['7.00', 1]);
     await undo(statement);
     expect(await sold(admin)).toEqual(['10.00', 1]);
+  });
+
+  test('a sale marked as reversed beside its own refund is taken out once', async () => {
+    const reversal = [
+      row({ sale_id: 1, status: 'Estornada' }),
+      row({ sale_id: 1, total: '-10.00', status: 'Estorno' }),
+    ];
+    for (const earlier of [[], [row({ sale_id: 1 })], [row({ sale_id: 1 }), row({ sale_id: 1, total: '-10.00' })]]) {
+      const { admin, load } = await setUp();
+      await load(...earlier, row({ sale_id: 2, total: '3.00' }));
+      await load(...reversal, row({ sale_id: 3, total: '4.00' }));
+      expect(await sold(admin)).toEqual(['7.00', 2]);
+    }
   });
 
   test.each(['2025-03-11', '2025-03-17', '2025-04-05'])('an NFC-e cancelled on %s leaves its own day', async (date) => {

@@ -19,6 +19,8 @@ const PRICE_SCALE = 4;
 /** Keeps the sum of a product's quantities within a safe integer. */
 const MAX_QUANTITY = 1_000_000 * ONE_UNIT;
 const MAX_LINE_VALUE: Centavos = 10 ** 12;
+/** What statements and tills fill in where a sale has no number. */
+const NO_SALE_ID = /^(0*|-+|s\/n[º°]?|sem n[uú]mero|#?n\/[ad]|null)$/i;
 const UNIT_SUFFIX = / ?(x|un|und|unid|kg|l|pc|cx)\.?$/i;
 
 export interface RowItem {
@@ -59,8 +61,7 @@ export function readSaleRows(reader: TableReader): SaleRow[] {
     const [company, moment] = [reader.company(cells), reader.moment(cells)];
     const [terminal, saleId] = [codeOf(reader.text(cells, 'pos')), codeOf(reader.text(cells, 'sale_id'))];
     row.terminal = terminal || null;
-    // Card statements fill in zeros where a sale has no number.
-    row.saleId = /^0*$/.test(saleId) ? null : saleId;
+    row.saleId = NO_SALE_ID.test(saleId) ? null : saleId;
     if (!(moment instanceof Fault)) [row.date, row.secondOfDay] = [moment.date, moment.secondOfDay];
     if (!(company instanceof Fault)) row.companyId = company.id;
     else if (/^row_company/.test(company.code)) row.companyId = `foreign ${company.values?.value}`;

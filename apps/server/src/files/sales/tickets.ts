@@ -5,6 +5,12 @@ import type { SaleRow } from './rows';
 /** The rows of one sale or refund, in the file's order. */
 export type Ticket = [SaleRow, ...SaleRow[]];
 
+const REFUND_MARK = '\nrefund';
+
+function amountOf(rows: SaleRow[]): number {
+  return rows.reduce((sum, { amount }) => sum + amount, 0);
+}
+
 function identityOf(row: SaleRow, companyId = row.companyId, date = row.date): string {
   return `${companyId}\n${date}\n${codeKeyOf(row.terminal ?? '')}\n${codeKeyOf(row.saleId ?? '')}`;
 }
@@ -20,7 +26,7 @@ export function groupIntoTickets(rows: SaleRow[]): Ticket[] {
   const byIdentity = new Map<string, Ticket>();
   const tickets: Ticket[] = [];
   for (const row of rows) {
-    const key = row.saleId === null ? null : `${identityOf(row)}${row.amount < 0 ? '\nrefund' : ''}`;
+    const key = row.saleId === null ? null : `${identityOf(row)}${row.amount < 0 ? REFUND_MARK : ''}`;
     const known = key === null ? undefined : byIdentity.get(key);
     if (known) {
       known.push(row);
@@ -35,6 +41,7 @@ export function groupIntoTickets(rows: SaleRow[]): Ticket[] {
     const bad = ticket.find((row) => row.fault);
     if (bad) failBecauseOf(bad, ticket);
   }
+  cancelRefundsOfCancelledSales(byIdentity);
   failOwnersOfStrays(rows, [...byIdentity.values()]);
   failUnnumberedRepeats(rows);
   return tickets;
@@ -49,8 +56,16 @@ export function liveRowsOf(ticket: Ticket): SaleRow[] {
   if (live.length === ticket.length || ticket.some(({ item }) => item)) return live;
   const lastSecond = live.reduce((last, { secondOfDay }) => Math.max(last, secondOfDay ?? Infinity), 0);
   const later = ticket.filter(({ status, secondOfDay }) => status === 'cancelled' && (secondOfDay ?? 0) > lastSecond);
-  const amountOf = (rows: SaleRow[]): number => rows.reduce((sum, { amount }) => sum + amount, 0);
   return later.length > 0 && amountOf(later) === amountOf(live) ? [] : live;
+}
+
+/** A file may mark a sale as reversed and also list the money going back, which would take it out twice. */
+function cancelRefundsOfCancelledSales(byIdentity: Map<string, Ticket>): void {
+  for (const [key, sale] of byIdentity) {
+    if (!sale.every(({ status, fault }) => status === 'cancelled' && !fault)) continue;
+    const refund = byIdentity.get(key + REFUND_MARK)?.filter(({ status }) => status === 'live') ?? [];
+    if (amountOf(refund) === -amountOf(sale)) for (const row of refund) row.status = 'cancelled';
+  }
 }
 
 function failBecauseOf(bad: SaleRow, ticket: Ticket): void {
