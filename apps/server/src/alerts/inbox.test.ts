@@ -118,8 +118,10 @@ test('alerts are kept for 90 days', async () => {
   expect(counts).toEqual([1, 0]);
 });
 
-test('only the demo takes scripted alerts', async () => {
-  const { admin } = await createNetwork(server.url);
+test('only the demo takes scripted alerts, and they retell what really happened', async () => {
+  const { admin, a } = await createNetwork(server.url);
+  await cancelOrders(await admin.addTill(a), ...numbers(1));
+  const [real] = await inboxOf(admin);
   const play = (step) => admin.send('POST', '/notifications/scripted', { body: { step } });
   expect((await play(0)).status).toBe(404);
 
@@ -127,6 +129,6 @@ test('only the demo takes scripted alerts', async () => {
   const played = [];
   for (const step of [0, 1, 2]) played.unshift(...(await play(step)).body.items);
   server.services.settings.isDemo = false;
-  expect(played).toHaveLength(3);
-  expect(await inboxOf(admin)).toEqual(played);
+  expect(played).toMatchObject([{ type: real.type, body: real.body, subject: real.subject }]);
+  expect(await inboxOf(admin)).toEqual([...played, real]);
 });

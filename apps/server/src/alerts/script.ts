@@ -1,36 +1,39 @@
-import { monthOf, notificationEndpoints, type LocalDate } from '@ffm/models';
+import { notificationEndpoints } from '@ffm/models';
 import { ApiError, orNotFound } from '../http/api-error';
 import { route, type Route } from '../http/route';
 import type { Scope } from '../http/scope';
-import { localTimeOf } from '../local-time';
-import { defineWrite } from '../workers/tasks';
+import { defineWrite, type Writing } from '../workers/tasks';
 import { listAlerts } from './describe';
+import type { AlertFacts } from './facts';
 import { newestPosition } from './inbox-queries';
 import { storeAlerts, type NewAlert } from './store';
 
-function scriptFor(companyId: string, today: LocalDate): NewAlert[] {
-  const period = { from: today, to: today };
-  return [
-    {
-      facts: { type: 'delivery_cancelled', platform: 'iFood', externalId: '4821', period },
-      figures: [{ companyId, count: 1, total: 6790 }],
-    },
-    {
-      facts: { type: 'invoice_received', invoice: null, period: monthOf(today) },
-      figures: [{ companyId, count: 3, total: 841_250 }],
-    },
-    {
-      facts: { type: 'sales_target_reached', span: 'day', target: 150_000, period },
-      figures: [{ companyId, count: 1, total: 152_340 }],
-    },
-  ];
+const SCRIPT: AlertFacts['type'][] = ['delivery_cancelled', 'invoice_received', 'sales_target_reached'];
+
+/** The newest real alert of a type about the user's companies, so that what the script says agrees with the data. */
+async function newestOfType({ tx }: Writing, scope: Scope, type: AlertFacts['type']): Promise<NewAlert[]> {
+  if (scope.companyIds.length === 0) return [];
+  const found = await tx
+    .selectFrom('alerts')
+    .innerJoin('alert_companies', 'alert_companies.alert_id', 'alerts.id')
+    .select(['facts', 'batch_id', 'company_id as companyId', 'count', 'total'])
+    .where('company_id', 'in', scope.companyIds)
+    .where('facts', 'like', `%"type":"${type}"%`)
+    .orderBy('alerts.created_at', 'desc')
+    .limit(1)
+    .execute();
+  return found.map(({ facts, batch_id, ...figures }) => ({
+    facts: JSON.parse(facts) as AlertFacts,
+    figures: [figures],
+    batchId: batch_id ?? undefined,
+    isFor: (reader) => reader === scope.userId,
+  }));
 }
 
 const playStep = defineWrite('alerts.playScript', async (writing, { scope, step }: { scope: Scope; step: number }) => {
-  const { userId, networkId, companyIds, timeZone } = scope;
-  const script = scriptFor(orNotFound(companyIds[step % companyIds.length]), localTimeOf(writing.now, timeZone).date);
+  const { userId, networkId } = scope;
   const before = await newestPosition(writing.tx, userId);
-  await storeAlerts(writing, networkId, [{ ...orNotFound(script[step]), isFor: (reader) => reader === userId }]);
+  await storeAlerts(writing, networkId, await newestOfType(writing, scope, orNotFound(SCRIPT[step])));
   const rows = await writing.tx
     .selectFrom('notifications')
     .selectAll()
