@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { z } from 'zod';
+import { create } from 'zustand';
 import { ConfirmHost } from '@/components/dialogs/ConfirmHost';
 import { MoneyField, TextField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -13,10 +14,11 @@ import { passTime } from './app';
 
 const schema = z.object({ name: lineSchema(20), amount: amountSchema });
 const save = jest.fn();
+const useRecord = create(() => ({ name: '', amount: '' }));
 let app: ReturnType<typeof renderRouter>;
 
 function SampleForm() {
-  const form = useSchemaForm(schema, { name: '', amount: '' });
+  const form = useSchemaForm(schema, useRecord());
   const onSubmit = async (values) => {
     await save(values);
     router.back();
@@ -42,6 +44,7 @@ async function fill(name: string, amount: string) {
 
 beforeEach(() => {
   save.mockReset();
+  useRecord.setState(useRecord.getInitialState());
   const layout = () => (
     <>
       <Stack screenOptions={{ headerShown: false }} />
@@ -79,6 +82,17 @@ test('a failed save says why, and what was typed is only lost on confirming', as
   await press('Back');
   await press('Discard');
   expect(app.getPathname()).toBe('/');
+});
+
+test('a fresher record fills the untouched fields, and leaves what was typed', async () => {
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Typed');
+  await passTime();
+  act(() => useRecord.setState({ name: 'Fresh', amount: '20.00' }));
+  await passTime();
+  await press('Back');
+  await press('Keep editing');
+  await press('Save');
+  expect(save.mock.calls).toEqual([[{ name: 'Typed', amount: '20.00' }]]);
 });
 
 test('saving is disabled offline', () => {

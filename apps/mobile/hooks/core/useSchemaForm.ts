@@ -1,16 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { codeOf, describeError } from '@/utils/errors';
 
 export type SchemaForm<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output>;
 
-/** A form checked by the same schema as the server's. */
+/**
+ * A form checked by the same schema as the server's. An edit form may open on a cached record,
+ * so the fields that the user has not changed follow `defaultValues` when the fresh one comes.
+ */
 export function useSchemaForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): SchemaForm<Values, Output> {
-  return useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  // Reading `dirtyFields` is what makes the form track them.
+  void form.formState.dirtyFields;
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
+  const applied = useRef(JSON.stringify(defaultValues));
+  useEffect(() => {
+    const latest = JSON.stringify(defaultValues);
+    if (latest === applied.current || isSubmitting || isSubmitSuccessful) return;
+    applied.current = latest;
+    form.reset(defaultValues, { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true });
+  }, [form, defaultValues, isSubmitting, isSubmitSuccessful]);
+  return form;
 }
 
 export interface Submission<Values extends FieldValues, Output> {
