@@ -46,7 +46,7 @@ export function FilterBar({ width = 'reading', periodOnly }: Props): ReactElemen
             />
           ))}
         </Row>
-        <Row gap="md" justify="space-between" grow={wide} style={!wide && styles.tucked}>
+        <Row gap="none" justify="space-between" wrap grow={wide} style={[styles.choices, !wide && styles.tucked]}>
           {!periodOnly && (
             <Tappable
               aria-label={`${t('common.companies')}: ${companies}`}
@@ -99,7 +99,7 @@ const useStyles = themedStyles((palette) => ({
   rows: { paddingHorizontal: space.lg, paddingTop: space.xs },
   oneRow: { flexDirection: 'row', gap: space.xxl, paddingBottom: space.xs },
   widePresets: { width: 400 },
-
+  choices: { columnGap: space.md },
   tucked: { marginTop: -space.xs },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
 }));
