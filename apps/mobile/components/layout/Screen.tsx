@@ -9,6 +9,7 @@ import { Pile, Row } from '@/components/ui/Flex';
 import { useBottomInset } from '@/hooks/core/useBottomInset';
 import { contentWidth, space, themedStyles, type ContentWidth } from '@/styles/theme';
 import { goBack } from '@/utils/navigation';
+import { DemoStrip } from './DemoStrip';
 import { OfflineBanner } from './OfflineBanner';
 
 export interface ScreenProps {
@@ -43,6 +44,7 @@ export function Screen({
   const hasBack = back ?? !inTabs;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <DemoStrip />
       <Row gap="xs" style={[styles.header, centred(width), hasBack && styles.withBack]}>
         {hasBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
         <Pile gap="none" grow>

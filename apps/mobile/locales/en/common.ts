@@ -32,6 +32,7 @@ export const common = {
   couldNotLoad: 'Could not load — retry',
   nothingSaved:
     'The server is out of reach, and this view was not saved on this device. It will load once you are back online.',
+  demo: 'Demo — all data is invented',
   offline: 'Offline — changes are disabled',
   offlineAsOf: 'Offline — data as of {{time}}',
   needsConnection: 'Unavailable offline',

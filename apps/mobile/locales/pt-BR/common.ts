@@ -34,6 +34,7 @@ export const common: typeof english = {
   couldNotLoad: 'Não foi possível carregar — tente de novo',
   nothingSaved:
     'O servidor está fora de alcance e esta consulta não está salva no aparelho. Ela carrega quando a conexão voltar.',
+  demo: 'Demonstração — todos os dados são fictícios',
   offline: 'Offline — alterações desativadas',
   offlineAsOf: 'Offline — dados de {{time}}',
   needsConnection: 'Indisponível offline',

@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 import { call } from '@/services/core/client';
 import { alertService } from '@/services/entities/alerts';
 import { hideBanner } from '@/stores/alerts';
+import { useDemo } from '@/stores/demo';
 import { Arrivals } from './arrivals';
 import type { PushGateway } from './gateway';
 import { createScriptedGateway } from './scriptedGateway';
@@ -39,7 +40,9 @@ export function startDelivery(userId: string): () => void {
   async function register(): Promise<void> {
     const token = (await readPushToken()) ?? (await installationId());
     socket.register(token, Platform.OS as DevicePlatform);
-    if ((await call(healthEndpoint)).isDemo) demo.register(token, Platform.OS as DevicePlatform);
+    const { isDemo } = await call(healthEndpoint);
+    useDemo.setState({ isDemo });
+    if (isDemo) demo.register(token, Platform.OS as DevicePlatform);
   }
   register().catch(() => undefined);
 
@@ -48,6 +51,7 @@ export function startDelivery(userId: string): () => void {
     appState.remove();
     arrivals.stop();
     hideBanner();
+    useDemo.setState({ isDemo: false });
   };
 }
 
