@@ -33,6 +33,8 @@ test('acceptance check 12: an invoice that another user imports is pushed, and i
 });
 
 test('a fed sale moves an open dashboard with no reload, and reaches a target', async ({ page, owner }) => {
+  // As on the demo's plain HTTP address, where browsers leave it out.
+  await page.addInitScript(() => Reflect.deleteProperty(Crypto.prototype, 'randomUUID'));
   const company = await owner.addCompany('Company A');
   await signIn(page, owner, '/targets');
   await shown(page, 'Company A').click();

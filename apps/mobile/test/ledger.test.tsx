@@ -9,8 +9,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openApp, press } from './app';
 import { backend, refuse } from './backend';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-
 const sales: LedgerAccount = {
   id: 'sales',
   level1: 'revenue',

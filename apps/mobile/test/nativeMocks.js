@@ -47,3 +47,4 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-notifications', () => require('./fakes/phone').notifications);
 jest.mock('expo-background-task', () => require('./fakes/phone').backgroundTask);
 jest.mock('expo-task-manager', () => require('./fakes/phone').taskManager);
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));

@@ -1,5 +1,4 @@
 import type { Transaction, TransactionInput, TransactionPage, TransactionQuery } from '@ffm/models';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedList, type Paged } from '@/hooks/core/usePagedList';
@@ -7,6 +6,7 @@ import { useServerData, type Loaded } from '@/hooks/core/useServerData';
 import { useWrite, type Write } from '@/hooks/core/useWrite';
 import { transactionService } from '@/services/entities/transactions';
 import { showToast } from '@/stores/overlays';
+import { randomId } from '@/utils/randomId';
 
 export type Narrowing = Pick<TransactionQuery, 'accountId' | 'direction'>;
 
@@ -30,7 +30,7 @@ export function useTransaction(id: string): Loaded<Transaction> {
 
 /** With no id, it adds an entry. Every try from one form carries the same new id, so the server saves it once. */
 export function useSaveTransaction(id?: string): Write<TransactionInput, Transaction> {
-  const [newId] = useState(() => randomUUID());
+  const [newId] = useState(() => randomId());
   return useWrite(['ledger'], (body: TransactionInput) =>
     id
       ? transactionService.update({ params: { id }, body })

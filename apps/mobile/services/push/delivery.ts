@@ -1,6 +1,5 @@
 import { healthEndpoint, INSTALLATION_PREFIX, SCRIPTED_STEPS, type DevicePlatform } from '@ffm/models';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
 import { call } from '@/services/core/client';
 import { alertService } from '@/services/entities/alerts';
@@ -12,12 +11,13 @@ import { createScriptedGateway } from './scriptedGateway';
 import { endBursts } from './showAlerts';
 import { createSocketGateway } from './socketGateway';
 import { readPushToken } from './systemAlerts';
+import { randomId } from '@/utils/randomId';
 
 const INSTALLATION_KEY = 'ffm.installation';
 const DEMO_PACE_MS = 45_000;
 
 async function installationId(): Promise<string> {
-  const id = (await AsyncStorage.getItem(INSTALLATION_KEY)) ?? INSTALLATION_PREFIX + randomUUID();
+  const id = (await AsyncStorage.getItem(INSTALLATION_KEY)) ?? INSTALLATION_PREFIX + randomId();
   await AsyncStorage.setItem(INSTALLATION_KEY, id);
   return id;
 }
