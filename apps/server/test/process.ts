@@ -1,5 +1,6 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcessByStdio } from 'node:child_process';
 import { once } from 'node:events';
+import type { Readable } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 import { freePort } from './ports';
 
@@ -8,12 +9,12 @@ export const builtCommand = [process.execPath, fileURLToPath(new URL('../../../d
 /** The built `ffm` command, in a process of its own. */
 export class FfmProcess {
   output = '';
-  readonly child: ChildProcess;
+  readonly child: ChildProcessByStdio<null, Readable, Readable>;
   /** The exit code, or null after a signal. */
   readonly ended: Promise<number | null>;
 
   constructor(args: string[], env: Record<string, string>, [program, ...leading] = builtCommand) {
-    this.child = spawn(program, [...leading, ...args], {
+    this.child = spawn(program!, [...leading, ...args], {
       env: { ...process.env, ...env },
       stdio: ['ignore', 'pipe', 'pipe'],
     });
