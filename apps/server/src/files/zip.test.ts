@@ -24,11 +24,13 @@ test('XML files come out of folders and inner ZIPs, and other files are passed o
   expect(await expand(bytes)).toEqual([['a.zip/dez/ç.XML', 'a.zip/../b.xml', 'a.zip/in.zip/c.xml'], []]);
 });
 
-test('a file that is no ZIP comes through as it is', async () => {
-  expect(await expandUpload([{ name: 'a.xml', bytes: xml }])).toEqual({
-    files: [{ name: 'a.xml', bytes: xml }],
-    errors: [],
-  });
+test.each([
+  ['a.xml', xml, 'a.xml'],
+  ['a.zip', zipSync({ 'a.xml': xml }), 'a.zip/a.xml'],
+])('the XML of %s comes through as it is', async (name, bytes, path) => {
+  const { files, errors } = await expandUpload([{ name, bytes }]);
+  expect([files.map((file) => file.name), errors]).toEqual([[path], []]);
+  expect(await files[0].open()).toEqual(xml);
 });
 
 test.each([

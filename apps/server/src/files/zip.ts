@@ -34,6 +34,8 @@ export class UnpackingBudget {
 export interface ZipEntry {
   path: string;
   unpack(maxBytes?: number): Promise<Buffer | Fault>;
+  /** For an entry that has unpacked soundly, and has been charged for. */
+  unpackAgain(): Promise<Buffer>;
 }
 
 export function isZip(bytes: Uint8Array): boolean {
@@ -56,6 +58,7 @@ export async function listZip(bytes: Uint8Array, budget: UnpackingBudget): Promi
       entries.push({
         path: getFileNameLowLevel(entry.generalPurposeBitFlag, entry.fileNameRaw, entry.extraFields, false),
         unpack: (maxBytes = Infinity) => unpackEntry(buffer, zip, entry, maxBytes, budget),
+        unpackAgain: () => unpackEntry(buffer, zip, entry, Infinity, new UnpackingBudget()) as Promise<Buffer>,
       });
     }
   } catch (error) {
@@ -96,9 +99,15 @@ export function isOfficeFile(entries: ZipEntry[]): boolean {
   return entries.some(({ path }) => path === '[Content_Types].xml' || path === 'META-INF/manifest.xml');
 }
 
-export interface Expansion {
+interface ExpandedFile {
   /** A file from a ZIP is named "archive.zip/folder/file.xml". */
-  files: UploadedFile[];
+  name: string;
+  /** Unpacks it anew, so that only one file at a time takes up memory. */
+  open(): Promise<Uint8Array>;
+}
+
+export interface Expansion {
+  files: ExpandedFile[];
   /** One for each file that could not be had. Each counts as a failed document. */
   errors: ImportProblem[];
 }
@@ -108,13 +117,13 @@ export interface Expansion {
  * Any other uploaded file comes through as it is. Throws past the limits of the whole upload.
  */
 export async function expandUpload(uploaded: UploadedFile[], budget = new UnpackingBudget()): Promise<Expansion> {
-  const files: UploadedFile[] = [];
+  const files: ExpandedFile[] = [];
   const errors: ImportProblem[] = [];
   const found = (): number => files.length + errors.length;
 
-  function add(name: string, content: Uint8Array | Fault): void {
+  function add(name: string, content: ExpandedFile['open'] | Fault): void {
     if (content instanceof Fault) errors.push(content.at(name, null));
-    else files.push({ name, bytes: content });
+    else files.push({ name, open: content });
     if (found() > MAX_DOCUMENTS) throw new ApiError('too_many_documents');
   }
 
@@ -124,7 +133,10 @@ export async function expandUpload(uploaded: UploadedFile[], budget = new Unpack
       const path = `${name}/${entry.path}`;
       // macOS adds a "._" twin of every file, holding its attributes.
       if (/(^|\/)\._/.test(entry.path)) continue;
-      if (/\.xml$/i.test(entry.path)) add(path, await entry.unpack(MAX_XML_BYTES));
+      if (/\.xml$/i.test(entry.path)) {
+        const xml = await entry.unpack(MAX_XML_BYTES);
+        add(path, xml instanceof Fault ? xml : entry.unpackAgain);
+      }
       if (!/\.zip$/i.test(entry.path)) continue;
       const inner = depth < MAX_ZIP_DEPTH ? await entry.unpack() : new Fault('zip_too_deep');
       if (inner instanceof Fault) add(path, inner);
@@ -136,7 +148,7 @@ export async function expandUpload(uploaded: UploadedFile[], budget = new Unpack
     const entries = isZip(bytes) ? await listZip(bytes, budget) : undefined;
     if (entries === undefined || (entries && isOfficeFile(entries))) {
       budget.spendBytes(bytes.length);
-      add(name, bytes.length > MAX_XML_BYTES ? new Fault('xml_too_large') : bytes);
+      add(name, bytes.length > MAX_XML_BYTES ? new Fault('xml_too_large') : () => Promise.resolve(bytes));
       continue;
     }
     const foundBefore = found();

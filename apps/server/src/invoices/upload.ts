@@ -39,23 +39,27 @@ function refuseCopy({ model }: NfeDocument, { totalValue, taxes }: InvoiceCopy):
   return fits ? undefined : refusalOf('invoice_amount_too_large');
 }
 
-/** Reads every file of an upload, keeping little of each so that 5,000 invoices fit in memory. */
+/**
+ * Reads every file of an upload, keeping little of each so that 5,000 invoices fit in memory.
+ * What it keeps is cloned, since a piece of a text would otherwise keep the whole text alive.
+ */
 export async function readInvoiceUpload(uploaded: UploadedFile[]): Promise<InvoiceUpload> {
   const { files, errors } = await expandUpload(uploaded);
   const invoices: UploadedInvoice[] = [];
   const events: UploadedEvent[] = [];
 
-  for (const { name: file, bytes } of files) {
+  for (const { name: file, open } of files) {
+    const bytes = await open();
     const read = readNfeFile(bytes);
     const count = read.documents.length + read.events.length + read.refusals.length;
     if (invoices.length + events.length + errors.length + count > MAX_DOCUMENTS) {
       throw new ApiError('too_many_documents');
     }
 
-    for (const { line, model, ...refusal } of read.refusals) {
+    for (const { line, model, ...refusal } of structuredClone(read.refusals)) {
       errors.push(problemAt({ file, line }, model === '65' ? refusalOf('invoice_is_nfce') : refusal));
     }
-    for (const { event, line } of read.events) events.push({ file, line, event });
+    for (const { event, line } of structuredClone(read.events)) events.push({ file, line, event });
     for (const { document, line: lineInFile, ownXml } of read.documents) {
       const place = { file, line: count > 1 ? lineInFile : null };
       const copy = describeCopy(document);
@@ -64,14 +68,14 @@ export async function readInvoiceUpload(uploaded: UploadedFile[]): Promise<Invoi
         errors.push(problemAt(place, refusal));
         continue;
       }
-      invoices.push({
+      const kept = structuredClone({
         ...place,
         copy,
         recipientCnpj: document.recipient?.cnpj ?? null,
         events: eventsOf(document),
-        packedXml: packXml(ownXml === null ? bytes : Buffer.from(ownXml)),
         warnings: warningsOf(document).map((warning) => ({ ...place, ...warning })),
       });
+      invoices.push({ ...kept, packedXml: packXml(ownXml === null ? bytes : Buffer.from(ownXml)) });
     }
   }
   return { invoices, events, errors };

@@ -36,13 +36,14 @@ export async function readNfceFiles(
   const found: Found[] = [];
   const warned = new Set<string>();
 
-  for (const { name: file, bytes } of files) {
+  for (const { name: file, open } of files) {
     const warn = (fault: Fault): void => {
       const problem = fault.at(file, null);
       if (!warned.has(problem.message)) reading.warnings.push(problem);
       warned.add(problem.message);
     };
-    const { documents, events, refusals } = readNfeFile(bytes);
+    // Cloned, since a piece of a text keeps the whole text in memory.
+    const { documents, events, refusals } = structuredClone(readNfeFile(await open()));
     for (const { model: _, ...refusal } of refusals) errors.push({ file, ...refusal });
     for (const { document, line } of documents) {
       const outcome = saleOfDocument(document, line, context, warn);
