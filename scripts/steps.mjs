@@ -42,7 +42,8 @@ export async function whenStale({ title, stamp, folders }, work) {
 export function npm(args, { cwd = '.', env } = {}) {
   const { status } = spawnSync('npm', args, {
     cwd: join(root, cwd),
-    env: { ...process.env, ...env },
+    // A global install hands its flags down, and they are not meant for the checkout.
+    env: { ...process.env, npm_config_global: 'false', npm_config_install_links: 'false', ...env },
     stdio: 'inherit',
     shell: process.platform === 'win32',
   });
