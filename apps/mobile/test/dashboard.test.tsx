@@ -127,6 +127,15 @@ test('the filter survives a relaunch, and loses a company that is no longer allo
   expect(total()).toHaveTextContent('R$ 150.00');
 });
 
+test('tells the server when the period is the month, whose dates may be those of "7 days"', async () => {
+  await openApp();
+  const presetSent = () => backend.requests(dashboardEndpoints.get).pop()?.query.preset;
+  await press(screen.getByRole('radio', { name: '7 days' }));
+  expect(presetSent()).toBeUndefined();
+  await press(screen.getByRole('radio', { name: 'Month' }));
+  expect(presetSent()).toBe('month');
+});
+
 test('"today" moves on at midnight', async () => {
   await openApp();
   jest.setSystemTime(Date.now() + 86_400_000);

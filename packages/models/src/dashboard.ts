@@ -106,7 +106,12 @@ export const dashboardEndpoints = {
     path: '/dashboard',
     summary: 'Sales against a baseline, by type and company, with silent units and targets',
     access: 'read',
-    query: filterSchema,
+    query: filterSchema.safeExtend({
+      preset: z
+        .literal('month')
+        .optional()
+        .describe('Days 1 to 7 are compared with the week before, unless this says that they are the month so far.'),
+    }),
     response: dashboardSchema,
   }),
 };

@@ -14,7 +14,9 @@ import { productsReport } from './reports/products';
 const MAX_FEED_BYTES = 5 * 1024 * 1024;
 
 export const salesRoutes: Route[] = [
-  route(dashboardEndpoints.get, ({ db, scope, query }) => dashboardReport(db, filterOf(scope, query), Date.now())),
+  route(dashboardEndpoints.get, ({ db, scope, query }) =>
+    dashboardReport(db, filterOf(scope, query), Date.now(), query.preset),
+  ),
   route(salesReportEndpoints.breakdown, ({ db, scope, query }) =>
     breakdownReport(db, filterOf(scope, query), query.establishmentType),
   ),

@@ -9,10 +9,11 @@ export interface Clock {
   hour: number;
 }
 
-export function baselineOf(range: DateRange): BaselineRange {
+/** Days 1 to 7 are both a week and a month so far. They are taken for a week unless `preset` says otherwise. */
+export function baselineOf(range: DateRange, preset?: 'month'): BaselineRange {
   const days = dayCount(range);
   if (days === 1) return { kind: 'same_weekday', from: addDays(range.from, -7), to: addDays(range.to, -7) };
-  if (range.from === monthOf(range.to).from) {
+  if (range.from === monthOf(range.to).from && (days !== 7 || preset === 'month')) {
     const month = monthOf(range.from, -1);
     return { kind: 'previous_month', from: month.from, to: earlierOf(addDays(month.from, days - 1), month.to) };
   }

@@ -32,6 +32,19 @@ describe('the baseline', () => {
     expect(cutOf({ from, to }, baseline, { date: TODAY, hour: 14 }, () => false)).toEqual(cut);
   });
 
+  test('of days 1 to 7 is the week before, unless they are the month so far', async () => {
+    const { admin } = await networkWith(row({ date: '2025-02-03' }), row({ date: '2025-02-24', total: '4.00' }));
+    const week = { from: '2025-03-01', to: '2025-03-07' };
+    expect((await admin.get('/dashboard', week)).baseline).toMatchObject({
+      from: '2025-02-22',
+      previous: { total: '4.00' },
+    });
+    expect((await admin.get('/dashboard', { ...week, preset: 'month' })).baseline).toMatchObject({
+      from: '2025-02-01',
+      previous: { total: '10.00' },
+    });
+  });
+
   test('of today is cut at the last completed hour on both sides, while the total and the chart are whole', async () => {
     const { admin, a, b } = await networkWith(
       row({ time: '13:59', total: '30.00' }),

@@ -20,10 +20,10 @@ interface CompanySales extends Tally {
   previous: Tally;
 }
 
-export async function dashboardReport(db: Db, filter: Filter, at: Timestamp): Promise<Dashboard> {
+export async function dashboardReport(db: Db, filter: Filter, at: Timestamp, preset?: 'month'): Promise<Dashboard> {
   const { date, secondOfDay } = localTimeOf(at, filter.timeZone);
   const now = { date, hour: Math.floor(secondOfDay / SECONDS_IN_HOUR) };
-  const baseline = baselineOf(filter);
+  const baseline = baselineOf(filter, preset);
   const ofTargets = targetRanges(earlierOf(filter.to, now.date));
   const sales = await DailySales.load(db, filter.companyIds, [filter, baseline, ofTargets.month]);
 
