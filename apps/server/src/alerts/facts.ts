@@ -14,6 +14,8 @@ export type AlertFacts = { period: DateRange | null } & (
       kind: ImportKind;
       /** For the uploader only, since a file's name may tell of companies that others do not see. */
       fileName: string | null;
+      /** How many more files the upload had. */
+      otherFiles?: number;
     }
 );
 

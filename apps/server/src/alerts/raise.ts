@@ -138,6 +138,7 @@ export interface FinishedImport {
   kind: ImportKind;
   batchId: string;
   fileName: string;
+  fileCount: number;
   period: DateRange | null;
   /** One for each company: the sales, entries or documents that the batch added, and their total. */
   figures: CompanyFigures[];
@@ -147,10 +148,10 @@ export interface FinishedImport {
 export function raiseImportFinished(
   writing: Writing,
   scope: Scope,
-  { kind, batchId, fileName, period, figures }: FinishedImport,
+  { kind, batchId, fileName, fileCount, period, figures }: FinishedImport,
 ): Promise<void> {
   const alertFor = (isUploader: boolean): NewAlert => ({
-    facts: { type: 'import_finished', kind, period, fileName: isUploader ? fileName : null },
+    facts: { type: 'import_finished', kind, period, fileName: isUploader ? fileName : null, otherFiles: fileCount - 1 },
     figures,
     batchId,
     isFor: (userId) => (userId === scope.userId) === isUploader,

@@ -13,6 +13,7 @@ interface Phrases {
   sold(company: string, total: string, target: string): string;
   invoice(number: string, issuer: string): string;
   order(id: string, platform: string): string;
+  files(first: string, others: string): string;
 }
 
 const phrases: Record<Locale, Phrases> = {
@@ -35,6 +36,7 @@ const phrases: Record<Locale, Phrases> = {
     sold: (company, total, target) => `${company} vendeu ${total}, para uma meta de ${target}`,
     invoice: (number, issuer) => `NF-e ${number} de ${issuer}`,
     order: (id, platform) => `${platform}, pedido ${id}`,
+    files: (first, others) => `${first} e mais ${others}`,
   },
   en: {
     titles: {
@@ -51,6 +53,7 @@ const phrases: Record<Locale, Phrases> = {
     sold: (company, total, target) => `${company} sold ${total}, against a target of ${target}`,
     invoice: (number, issuer) => `NF-e ${number} from ${issuer}`,
     order: (id, platform) => `${platform}, order ${id}`,
+    files: (first, others) => `${first} and ${others} more`,
   },
 };
 
@@ -107,7 +110,9 @@ export function wordAlert(locale: Locale, facts: AlertFacts, { companyNames, cou
       return {
         title: titleOf(locale, facts.type, 1),
         body: line(
-          facts.fileName,
+          facts.fileName && facts.otherFiles
+            ? say.files(facts.fileName, formats[locale].count.format(facts.otherFiles))
+            : facts.fileName,
           company,
           count > 0 && counted(locale, count, say.records[facts.kind]),
           total !== 0 && amount,

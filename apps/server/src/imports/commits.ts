@@ -40,6 +40,7 @@ export const commitBatch = defineWrite(
     const tally = await importerFor(batch.kind).commit(writing, scope, {
       batchId,
       fileName: batch.fileName,
+      fileCount: batch.fileCount,
       payload,
       keepDuplicates,
     });

@@ -29,7 +29,9 @@ export interface PendingImport {
 
 export interface Committing<Payload> {
   batchId: string;
+  /** The first of `fileCount` files. */
   fileName: string;
+  fileCount: number;
   payload: Payload;
   keepDuplicates: boolean;
 }

@@ -167,7 +167,7 @@ export const invoiceImporter: Importer<InvoicePayload> = {
     };
   },
 
-  async commit(writing, scope, { batchId, fileName, payload }) {
+  async commit(writing, scope, { batchId, fileName, fileCount, payload }) {
     const triage = await Triage.of(writing.tx, scope, payload);
     const [refused] = triage.errors;
     if (refused)
@@ -179,7 +179,14 @@ export const invoiceImporter: Importer<InvoicePayload> = {
     const figures = [...groupBy(additionsOf(triage), ({ companyId }) => companyId)].flatMap(([companyId, own]) =>
       companyId ? { companyId, count: own.length, total: sumOf(own) } : [],
     );
-    await raiseImportFinished(writing, scope, { kind: 'invoice', batchId, fileName, period: tally.period, figures });
+    await raiseImportFinished(writing, scope, {
+      kind: 'invoice',
+      batchId,
+      fileName,
+      fileCount,
+      period: tally.period,
+      figures,
+    });
     publishChange(writing, scope, [...triage.companyIds]);
     return tally;
   },

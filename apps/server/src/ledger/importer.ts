@@ -93,7 +93,7 @@ export const ledgerImporter: Importer<LedgerPayload> = {
     };
   },
 
-  async commit(writing, scope, { batchId, fileName, payload, keepDuplicates }) {
+  async commit(writing, scope, { batchId, fileName, fileCount, payload, keepDuplicates }) {
     const { networkId } = scope;
     const { fresh, duplicates } = keepDuplicates
       ? { fresh: payload.files.flat(), duplicates: [] }
@@ -123,7 +123,14 @@ export const ledgerImporter: Importer<LedgerPayload> = {
       count: entries.length,
       total: netOf(entries),
     }));
-    await raiseImportFinished(writing, scope, { kind: 'ledger', batchId, fileName, period: tally.period, figures });
+    await raiseImportFinished(writing, scope, {
+      kind: 'ledger',
+      batchId,
+      fileName,
+      fileCount,
+      period: tally.period,
+      figures,
+    });
     return tally;
   },
 

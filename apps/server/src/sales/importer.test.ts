@@ -274,6 +274,15 @@ describe('what an import touches', () => {
     expect(await sold(admin)).toEqual(['0.00', 0]);
   });
 
+  test('tells the uploader how many files there were', async () => {
+    const { admin } = await setUp();
+    await admin.importFiles(
+      'sales',
+      [1, 2, 3].map((id) => ({ ...salesFile(row({ sale_id: id })), name: `till-${id}.csv` })),
+    );
+    expect((await admin.get('/notifications')).items[0].body).toMatch(/till-1\.csv (and 2 more|e mais 2)/);
+  });
+
   test('tells each member of their own companies only', async () => {
     const { admin, b, load } = await setUp();
     const manager = await admin.addMember('manager', [b]);

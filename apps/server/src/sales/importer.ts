@@ -53,7 +53,7 @@ export const salesImporter: Importer<SalesPayload> = {
     };
   },
 
-  async commit(writing, scope, { batchId, fileName, payload, keepDuplicates }) {
+  async commit(writing, scope, { batchId, fileName, fileCount, payload, keepDuplicates }) {
     const verdicts = await storeSales(writing, scope, {
       offers: payload.files,
       batch: { id: batchId, keepDuplicates },
@@ -66,7 +66,14 @@ export const salesImporter: Importer<SalesPayload> = {
       const added = having(ofCompany, 'added');
       return { companyId, count: added.length, total: totalIn(added) };
     });
-    await raiseImportFinished(writing, scope, { kind: 'sales', batchId, fileName, period: tally.period, figures });
+    await raiseImportFinished(writing, scope, {
+      kind: 'sales',
+      batchId,
+      fileName,
+      fileCount,
+      period: tally.period,
+      figures,
+    });
     return tally;
   },
 
