@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { useCompanyChoices } from '@/hooks/core/useCompanies';
 import { useFormat } from '@/hooks/core/useFormat';
+import { describeCode } from '@/utils/errors';
 import { InvoiceAmount } from './InvoiceCard';
 import { InvoicePills } from './InvoicePills';
 import { countPriceRises } from './PriceCheck';
@@ -39,12 +40,8 @@ export function InvoiceOverview({ invoice, onShowPrices }: Props): ReactElement 
       {correction && (
         <Notice icon="create-outline" text={t('invoices.correctionNotice', { text: correction.text ?? '' })} />
       )}
-      {invoice.warnings.map(({ code, values: { stated, computed } }) => (
-        <Notice
-          key={code}
-          tone="warning"
-          text={t(`invoices.warnings.${code}`, { stated: format.money(stated), computed: format.money(computed) })}
-        />
+      {invoice.warnings.map(({ code, values }) => (
+        <Notice key={code} tone="warning" text={describeCode(code, values)} />
       ))}
       {rises > 0 && (
         <Tappable onPress={onShowPrices}>

@@ -70,10 +70,6 @@ export const invoices = {
   priceRises_one: '{{number}} item costs more than last time',
   priceRises_other: '{{number}} items cost more than last time',
   comparePrices: 'Compare the prices',
-  warnings: {
-    items_total_mismatch: 'The items add up to {{computed}}, but the invoice states {{stated}} in products.',
-    invoice_total_mismatch: "Products, costs and taxes add up to {{computed}}, but the invoice's total is {{stated}}.",
-  },
   timeline: {
     issue: 'Issued',
     authorization: 'Use authorized',

@@ -72,10 +72,6 @@ export const invoices: typeof english = {
   priceRises_one: '{{number}} item mais caro que na última compra',
   priceRises_other: '{{number}} itens mais caros que na última compra',
   comparePrices: 'Comparar os preços',
-  warnings: {
-    items_total_mismatch: 'Os itens somam {{computed}}, mas a nota informa {{stated}} em produtos.',
-    invoice_total_mismatch: 'Produtos, despesas e tributos somam {{computed}}, mas o total da nota é {{stated}}.',
-  },
   timeline: {
     issue: 'Emissão',
     authorization: 'Uso autorizado',
