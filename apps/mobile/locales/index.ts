@@ -57,7 +57,7 @@ void i18n.use(initReactI18next).init({
 
 // `{{total, money}}` writes an amount of the API in the reader's format, and leaves any other text as it is.
 i18n.services.formatter?.add('money', (value: string, language) =>
-  /^-?\d+\.\d\d$/.test(value) ? createFormat(language as Locale, 0).money(value) : value,
+  /^-?\d+\.\d\d$/.test(value) ? createFormat(language as Locale, []).money(value) : value,
 );
 
 usePreferences.subscribe(() => {

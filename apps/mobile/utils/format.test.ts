@@ -3,8 +3,12 @@ import { createFormat } from './format';
 import { rangeOf } from './periods';
 import { readTypedMoney } from './typedMoney';
 
-const pt = createFormat('pt-BR', -180);
-const en = createFormat('en', -180);
+const saoPaulo = [
+  { from: Date.parse('2018-11-04T03:00:00Z'), minutes: -120 },
+  { from: Date.parse('2019-02-17T02:00:00Z'), minutes: -180 },
+];
+const pt = createFormat('pt-BR', saoPaulo);
+const en = createFormat('en', saoPaulo);
 
 test.each([
   [pt.money('1234567.80'), 'R$ 1.234.567,80'],
@@ -24,6 +28,7 @@ test.each([
   [pt.change(12.5), '+1.250,0%'],
   [pt.change(-0.0004), '0,0%'],
   [pt.dateTime('2026-03-01T02:30:00Z'), '28/02/2026 23:30'],
+  [pt.dateTime('2018-12-02T02:30:00Z'), '02/12/2018 00:30'],
   [en.range({ from: '2020-02-01', to: '2020-02-29' }), '1 Feb 2020 – 29 Feb 2020'],
 ])('%s is written as %s', (written, expected) => {
   expect(written.replaceAll('\u00a0', ' ')).toBe(expected);

@@ -8,6 +8,7 @@ import {
   type LocalDate,
   type Locale,
   type Money,
+  type UtcOffsets,
 } from '@ffm/models';
 import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/pt-br';
@@ -61,25 +62,27 @@ export interface Format {
   moment: (instant: Instant | number) => string;
 }
 
-/** The wall clock of a zone that is `utcOffsetMinutes` ahead of UTC. */
-function wallClock(instant: Instant | number, utcOffsetMinutes: number): Dayjs {
-  return dayjs.utc(instant).add(utcOffsetMinutes, 'minute');
+/** What a zone's clocks showed at that instant. */
+function wallClock(instant: Instant | number, offsets: UtcOffsets): Dayjs {
+  const moment = dayjs.utc(instant);
+  const inForce = offsets.filter(({ from }) => from <= moment.valueOf()).pop() ?? offsets[0];
+  return moment.add(inForce?.minutes ?? 0, 'minute');
 }
 
-export function localDateAt(instant: Instant | number, utcOffsetMinutes: number): LocalDate {
-  return wallClock(instant, utcOffsetMinutes).format('YYYY-MM-DD');
+export function localDateAt(instant: Instant | number, offsets: UtcOffsets): LocalDate {
+  return wallClock(instant, offsets).format('YYYY-MM-DD');
 }
 
-export function createFormat(locale: Locale, utcOffsetMinutes: number): Format {
+export function createFormat(locale: Locale, offsets: UtcOffsets): Format {
   const rules = conventions[locale];
-  const today = (): LocalDate => localDateAt(Date.now(), utcOffsetMinutes);
+  const today = (): LocalDate => localDateAt(Date.now(), offsets);
   const datePattern: Format['datePattern'] = (date, pattern) => dayjs.utc(date).locale(rules.dayjs).format(pattern);
   const date: Format['date'] = (value) => datePattern(value, rules.date);
   const day: Format['day'] = (value) => datePattern(value, rules.day);
   // The year goes without saying in this one and in the last six months.
   const isRecent = (value: LocalDate): boolean =>
     value.slice(0, 4) === today().slice(0, 4) || (value < today() && value > addDays(today(), -183));
-  const time: Format['time'] = (instant) => wallClock(instant, utcOffsetMinutes).format('HH:mm');
+  const time: Format['time'] = (instant) => wallClock(instant, offsets).format('HH:mm');
 
   const decimal: Format['decimal'] = (text) => {
     const [whole = '', fraction] = text.split('.');
@@ -119,9 +122,9 @@ export function createFormat(locale: Locale, utcOffsetMinutes: number): Format {
       const write = isRecent(from) && isRecent(to) ? day : date;
       return from === to ? write(from) : `${write(from)} – ${write(to)}`;
     },
-    dateTime: (instant) => `${date(localDateAt(instant, utcOffsetMinutes))} ${time(instant)}`,
+    dateTime: (instant) => `${date(localDateAt(instant, offsets))} ${time(instant)}`,
     moment: (instant) => {
-      const on = localDateAt(instant, utcOffsetMinutes);
+      const on = localDateAt(instant, offsets);
       return on === today() ? time(instant) : `${isRecent(on) ? day(on) : date(on)} ${time(instant)}`;
     },
   };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { localTimeOf, timestampOf, utcOffsetMinutes } from './local-time';
+import { localTimeOf, timestampOf, utcOffsetMinutes, utcOffsetsOf } from './local-time';
 
 test.each([
   ['2026-12-02T02:30:00Z', 'America/Sao_Paulo', '2026-12-01', 23.5],
@@ -17,4 +17,12 @@ test('an offset keeps its sign and minutes', () => {
   expect(['America/Noronha', 'Asia/Kathmandu'].map((zone) => utcOffsetMinutes(zone, Date.UTC(2027, 0)))).toEqual([
     -120, 345,
   ]);
+});
+
+test("a zone's offsets change at the very moment, in the past and in the year ahead", () => {
+  expect(utcOffsetsOf('America/Sao_Paulo').slice(-2)).toEqual([
+    { from: Date.parse('2018-11-04T03:00:00Z'), minutes: -120 },
+    { from: Date.parse('2019-02-17T02:00:00Z'), minutes: -180 },
+  ]);
+  expect(utcOffsetsOf('Europe/Lisbon').at(-1)?.from).toBeGreaterThan(Date.now());
 });

@@ -1,4 +1,4 @@
-import type { Instant, LocalDate } from '@ffm/models';
+import type { Instant, LocalDate, UtcOffsets } from '@ffm/models';
 import { LRUCache } from 'lru-cache';
 
 /** Milliseconds since 1970, in UTC: how every moment is stored. */
@@ -13,6 +13,10 @@ export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 // Offsets change only on the quarter hour, and asking Intl for one is slow.
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
+
+/** Over five days, which no offset has lasted less than. It halves down to one step. */
+const SHORTEST_SEASON_MS = 512 * OFFSET_STEP_MS;
+const FIRST_TIMESTAMP = Date.UTC(2000, 0);
 
 const formats = new LRUCache<string, Intl.DateTimeFormat>({
   max: 100,
@@ -29,6 +33,27 @@ export function utcOffsetMinutes(timeZone: string, at: Timestamp): number {
     offsets.set(key, offset);
   }
   return offset;
+}
+
+const histories = new LRUCache<string, UtcOffsets>({ max: 100, ttl: DAY_MS });
+
+export function utcOffsetsOf(timeZone: string): UtcOffsets {
+  const known = histories.get(timeZone);
+  if (known) return known;
+  const end = Date.UTC(new Date().getUTCFullYear() + 2, 0, 2);
+  let current = { from: FIRST_TIMESTAMP, minutes: utcOffsetMinutes(timeZone, FIRST_TIMESTAMP) };
+  const history = [current];
+  for (let at = current.from, step = SHORTEST_SEASON_MS; at < end;) {
+    const minutes = utcOffsetMinutes(timeZone, at + step);
+    if (minutes === current.minutes) at += step;
+    else if (step > OFFSET_STEP_MS) step /= 2;
+    else {
+      history.push((current = { from: at + step, minutes }));
+      [at, step] = [current.from, SHORTEST_SEASON_MS];
+    }
+  }
+  histories.set(timeZone, history);
+  return history;
 }
 
 export function localTimeOf(at: Timestamp, timeZone: string): LocalTime {

@@ -6,6 +6,10 @@ import { roleSchema } from './permissions';
 
 export const DEFAULT_TIME_ZONE = 'America/Sao_Paulo';
 
+/** From when, in milliseconds since 1970, the clocks are how many minutes ahead of UTC: -180 for São Paulo. */
+export const utcOffsetsSchema = z.array(z.object({ from: z.number(), minutes: z.number() }));
+export type UtcOffsets = z.infer<typeof utcOffsetsSchema>;
+
 /** A network as one of its members sees it. */
 export const networkSchema = z.object({
   id: idSchema,
@@ -14,8 +18,8 @@ export const networkSchema = z.object({
   role: roleSchema,
   allCompanies: z.boolean(),
   timeZone: z.string(),
-  /** The zone's offset now: -180 for São Paulo. */
-  utcOffsetMinutes: z.number(),
+  /** The zone's offsets from 2000 to the end of next year, oldest first. A phone's own zone rules may be out of date. */
+  utcOffsets: utcOffsetsSchema,
 });
 export type Network = z.infer<typeof networkSchema>;
 

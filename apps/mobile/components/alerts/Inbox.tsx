@@ -1,4 +1,4 @@
-import { addDays, type InboxAlert, type LocalDate } from '@ffm/models';
+import { addDays, type InboxAlert, type LocalDate, type UtcOffsets } from '@ffm/models';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Pile } from '@/components/ui/Flex';
 import { EmptyState } from '@/components/ui/States';
 import { useInbox, useMarkAllRead, useMarkRead } from '@/hooks/alerts/useInbox';
-import { useUtcOffset } from '@/hooks/core/useAccess';
+import { useUtcOffsets } from '@/hooks/core/useAccess';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useToday } from '@/hooks/core/useToday';
 import { localDateAt } from '@/utils/format';
@@ -16,8 +16,8 @@ import { AlertRow } from './AlertRow';
 import { PermissionHint } from './PermissionHint';
 
 /** The first alert of each day carries that day, for its heading. */
-function withDays(alerts: InboxAlert[], utcOffset: number): { alert: InboxAlert; opensDay: LocalDate | undefined }[] {
-  const days = alerts.map(({ createdAt }) => localDateAt(createdAt, utcOffset));
+function withDays(alerts: InboxAlert[], offsets: UtcOffsets): { alert: InboxAlert; opensDay: LocalDate | undefined }[] {
+  const days = alerts.map(({ createdAt }) => localDateAt(createdAt, offsets));
   return alerts.map((alert, index) => ({ alert, opensDay: days[index] === days[index - 1] ? undefined : days[index] }));
 }
 
@@ -36,7 +36,7 @@ function DayHeading({ day }: { day: LocalDate }): ReactElement {
 export function Inbox(): ReactElement {
   const { t } = useTranslation();
   const query = useInbox();
-  const utcOffset = useUtcOffset();
+  const offsets = useUtcOffsets();
   const markRead = useMarkRead();
   const markAllRead = useMarkAllRead();
   const unread = query.data?.unread ?? 0;
@@ -63,7 +63,7 @@ export function Inbox(): ReactElement {
       query={query}
       filter={false}
       header={() => <PermissionHint />}
-      items={({ items }) => withDays(items, utcOffset)}
+      items={({ items }) => withDays(items, offsets)}
       keyOf={({ alert }) => alert.id}
       renderItem={({ alert, opensDay }) => (
         <Pile gap="sm">

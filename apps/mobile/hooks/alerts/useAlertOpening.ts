@@ -28,7 +28,7 @@ function destinationOf({ screen, recordId }: AlertSubject): Destination {
 }
 
 function periodOf(range: DateRange, network: Network): Period {
-  const today = localDateAt(Date.now(), network.utcOffsetMinutes);
+  const today = localDateAt(Date.now(), network.utcOffsets);
   const preset = presets.find((preset) => {
     const { from, to } = rangeOf({ preset }, today);
     return from === range.from && to === range.to;

@@ -1,4 +1,4 @@
-import { can, type Network, type Permission } from '@ffm/models';
+import { can, type Network, type Permission, type UtcOffsets } from '@ffm/models';
 import { activeNetworkOf, useSession } from '@/stores/session';
 
 /** For screens under `app/(network)`, which are only shown with a network chosen. */
@@ -13,6 +13,8 @@ export function useCan(permission: Permission): boolean {
   return network !== undefined && can(network, permission);
 }
 
-export function useUtcOffset(): number {
-  return useSession((session) => activeNetworkOf(session)?.utcOffsetMinutes) ?? -new Date().getTimezoneOffset();
+const DEVICE_OFFSETS: UtcOffsets = [{ from: 0, minutes: -new Date().getTimezoneOffset() }];
+
+export function useUtcOffsets(): UtcOffsets {
+  return useSession((session) => activeNetworkOf(session)?.utcOffsets) ?? DEVICE_OFFSETS;
 }

@@ -5,7 +5,7 @@ import { changeFilter, defaultFilter, useFilters, type FilterState } from '@/sto
 import { useSession } from '@/stores/session';
 import { localDateAt } from '@/utils/format';
 import { rangeOf } from '@/utils/periods';
-import { useUtcOffset } from './useAccess';
+import { useUtcOffsets } from './useAccess';
 import { useCompanies } from './useCompanies';
 import { useToday } from './useToday';
 
@@ -19,9 +19,9 @@ export interface Filter extends FilterState {
 /** Offline past midnight, the presets stay on the day of the saved figures, and the filter bar shows those dates. */
 function useFilterDay(): LocalDate {
   const today = useToday();
-  const offset = useUtcOffset();
+  const offsets = useUtcOffsets();
   const lastAnswerAt = useConnection((state) => state.lastAnswerAt);
-  return lastAnswerAt ? localDateAt(lastAnswerAt, offset) : today;
+  return lastAnswerAt ? localDateAt(lastAnswerAt, offsets) : today;
 }
 
 /** The one filter that every data screen shares. */

@@ -2,7 +2,7 @@ import type { LocalDate } from '@ffm/models';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { localDateAt } from '@/utils/format';
-import { useUtcOffset } from './useAccess';
+import { useUtcOffsets } from './useAccess';
 
 function watchClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, 15_000);
@@ -15,6 +15,6 @@ function watchClock(onTick: () => void): () => void {
 
 /** The date in the network's zone. It turns at midnight. */
 export function useToday(): LocalDate {
-  const offset = useUtcOffset();
-  return useSyncExternalStore(watchClock, () => localDateAt(Date.now(), offset));
+  const offsets = useUtcOffsets();
+  return useSyncExternalStore(watchClock, () => localDateAt(Date.now(), offsets));
 }

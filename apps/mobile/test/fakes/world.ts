@@ -14,7 +14,9 @@ function company(
 }
 
 /** A date in the network's zone, counted from today. */
-export const day = (offset = 0) => addDays(localDateAt(Date.now(), -180), offset);
+const utcOffsets = [{ from: 0, minutes: -180 }];
+
+export const day = (offset = 0) => addDays(localDateAt(Date.now(), utcOffsets), offset);
 
 function sale(companyId: string, daysFromToday: number, total: string, paymentMethod: PaymentMethod = 'pix') {
   return { companyId, date: day(daysFromToday), total, paymentMethod };
@@ -36,7 +38,7 @@ export function freshWorld() {
     role: 'admin',
     allCompanies: true,
     timeZone: 'America/Sao_Paulo',
-    utcOffsetMinutes: -180,
+    utcOffsets,
   };
   return {
     user,

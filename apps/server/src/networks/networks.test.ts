@@ -12,8 +12,14 @@ test('the creator administers a new network, which has its zone and a chart of a
 
   const grant = { role: 'admin', allCompanies: true };
   expect((await user.get('/me')).networks).toMatchObject([
-    { ...grant, name: 'Rede Norte', holdingCnpj: '11222333000181', timeZone: 'America/Manaus', utcOffsetMinutes: -240 },
-    { ...grant, name: 'Rede Sul', holdingCnpj: null, timeZone: 'America/Sao_Paulo', utcOffsetMinutes: -180 },
+    {
+      ...grant,
+      name: 'Rede Norte',
+      holdingCnpj: '11222333000181',
+      timeZone: 'America/Manaus',
+      utcOffsets: [{ minutes: -240 }],
+    },
+    { ...grant, name: 'Rede Sul', holdingCnpj: null, timeZone: 'America/Sao_Paulo' },
   ]);
   expect((await user.send('GET', '/companies')).body.code).toBe('network_required');
 });

@@ -4,7 +4,7 @@ import type { Db } from '../database/schema';
 import { ApiError, orNotFound } from '../http/api-error';
 import { newId } from '../ids';
 import { seedChart } from '../ledger/chart';
-import { utcOffsetMinutes } from '../local-time';
+import { utcOffsetsOf } from '../local-time';
 import { requireNoOpenDeletion } from '../me/deletion-requests';
 import { byName } from '../text-order';
 import { defineWrite } from '../workers/tasks';
@@ -21,7 +21,7 @@ export async function listNetworks(db: Db, userId: string): Promise<Network[]> {
     .map(({ all_companies, ...network }) => ({
       ...network,
       allCompanies: all_companies === 1,
-      utcOffsetMinutes: utcOffsetMinutes(network.timeZone, Date.now()),
+      utcOffsets: utcOffsetsOf(network.timeZone),
     }))
     .sort(byName(({ name }) => name));
 }
