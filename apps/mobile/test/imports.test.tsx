@@ -177,14 +177,16 @@ test('a file that cannot be read says so, and offers the system settings', async
 });
 
 test('undo asks first, with what goes and what stays', async () => {
-  backend.on(importEndpoints.undoEffect, () => ({ removed: 8, kept: 2 }));
+  backend.on(importEndpoints.undoEffect, () => ({ removed: 8, kept: 2, restored: { sales: 3, total: '45.00' } }));
   backend.on(importEndpoints.undo, () => {
     backend.on(importEndpoints.get, () => ({ ...batch, status: 'undone' }));
     return { ...batch, status: 'undone' as const };
   });
   await openApp('/imports/batch');
   await press('Undo import');
-  expect(screen.getByText(/^8 sales will be removed\. 2 stay/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^8 sales will be removed\. 2 stay.* 3 sales that it cancelled .* R\$ 45\.00/),
+  ).toBeOnTheScreen();
   await press('Cancel');
   expect(backend.requests(importEndpoints.undo)).toEqual([]);
 

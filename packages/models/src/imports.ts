@@ -81,8 +81,13 @@ export type ImportFindings = z.infer<typeof importFindingsSchema>;
 export const importPreviewSchema = importBatchSchema.extend(importFindingsSchema.shape);
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
-/** `kept` counts the records that stay because another batch or the feed also supplied them. */
-export const undoEffectSchema = z.object({ removed: z.number(), kept: z.number() });
+export const undoEffectSchema = z.object({
+  removed: z.number(),
+  /** The records that stay because another batch or the feed also supplied them. */
+  kept: z.number(),
+  /** The sales and refunds that count again, once the batch's cancellations are gone. */
+  restored: z.object({ sales: z.number(), total: moneySchema }).optional(),
+});
 export type UndoEffect = z.infer<typeof undoEffectSchema>;
 
 export const importEndpoints = {
@@ -105,7 +110,7 @@ export const importEndpoints = {
   undoEffect: endpoint({
     method: 'GET',
     path: '/imports/:id/undo',
-    summary: 'Count what an undo would remove and keep',
+    summary: 'Count what an undo would remove, keep and restore',
     access: 'import',
     params: idParamsSchema,
     response: undoEffectSchema,

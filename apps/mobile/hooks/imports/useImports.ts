@@ -50,17 +50,19 @@ export function useCommit({ id, kind }: ImportBatch): Write<boolean, ImportBatch
   );
 }
 
-/** Asks first, with what the undo would remove and keep. */
+/** Asks first, with what the undo would remove, keep and restore. */
 export function useUndo({ id, kind }: ImportBatch): { undo: () => Promise<void>; busy: boolean } {
   const { t } = useTranslation();
   const format = useFormat();
   const withdraw = useWrite(topicsOf[kind], () => importService.undo({ params: { id } }, { slow: true }));
   const ask = useWrite([], async () => {
-    const { removed, kept } = await importService.undoEffect({ params: { id } }, { slow: true });
+    const { removed, kept, restored } = await importService.undoEffect({ params: { id } }, { slow: true });
+    const counting = (count: number): { count: number; number: string } => ({ count, number: format.number(count) });
     const lines = [
-      t(`imports.undo.removed.${kind}`, { count: removed, number: format.number(removed) }),
-      ...(kept > 0 ? [t('imports.undo.kept', { count: kept, number: format.number(kept) })] : []),
-    ];
+      (removed > 0 || kept > 0 || !restored?.sales) && t(`imports.undo.removed.${kind}`, counting(removed)),
+      kept > 0 && t('imports.undo.kept', counting(kept)),
+      restored?.sales && t('imports.undo.restored', { ...counting(restored.sales), total: restored.total }),
+    ].filter(Boolean);
     const question = { title: t('imports.undo.title'), text: lines.join(' '), confirmLabel: t('imports.undo.confirm') };
     if ((await askToConfirm({ ...question, danger: true })) && (await withdraw.attempt())) {
       showToast(t('imports.undo.done'));

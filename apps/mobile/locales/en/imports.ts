@@ -157,6 +157,8 @@ export const imports = {
     },
     kept_one: '{{number}} stays, because another import or the feed also supplied it.',
     kept_other: '{{number}} stay, because another import or the feed also supplied them.',
+    restored_one: '{{number}} sale that it cancelled will count again, for {{total, money}}.',
+    restored_other: '{{number}} sales that it cancelled will count again, for {{total, money}}.',
   },
   mixed: {
     title: 'Days with two sources',

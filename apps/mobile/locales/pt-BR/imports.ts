@@ -165,6 +165,8 @@ export const imports: typeof english = {
     },
     kept_one: '{{number}} permanece, porque também veio de outra importação ou da integração.',
     kept_other: '{{number}} permanecem, porque também vieram de outra importação ou da integração.',
+    restored_one: '{{number}} venda que ela cancelou volta a contar, no valor de {{total, money}}.',
+    restored_other: '{{number}} vendas que ela cancelou voltam a contar, no valor de {{total, money}}.',
   },
   mixed: {
     title: 'Dias com duas origens',

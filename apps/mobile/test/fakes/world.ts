@@ -13,9 +13,9 @@ function company(
   return { id, tradeName, legalName: `${tradeName} Ltda`, cnpj, segment: 'Food', establishmentType, active: true };
 }
 
-/** A date in the network's zone, counted from today. */
 const utcOffsets = [{ from: 0, minutes: -180 }];
 
+/** A date in the network's zone, counted from today. */
 export const day = (offset = 0) => addDays(localDateAt(Date.now(), utcOffsets), offset);
 
 function sale(companyId: string, daysFromToday: number, total: string, paymentMethod: PaymentMethod = 'pix') {

@@ -151,6 +151,11 @@ describe('refunds and cancellations', () => {
     expect(cancelling).toMatchObject({ rowsOk: 0, rowsIgnored: 1, cancels: { sales: 1, total: '10.00' } });
     expect(await preview(row({ sale_id: 1 }))).toMatchObject({ rowsOk: 0, rowsDuplicate: 1 });
     expect(await sold(admin)).toEqual(['3.00', 1]);
+    expect(await admin.get(`/imports/${cancelling.id}/undo`)).toEqual({
+      removed: 0,
+      kept: 0,
+      restored: { sales: 1, total: '10.00' },
+    });
     await undo(cancelling);
     expect(await sold(admin)).toEqual(['13.00', 2]);
   });

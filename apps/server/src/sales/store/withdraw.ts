@@ -1,7 +1,8 @@
-import type { UndoEffect } from '@ffm/models';
+import { toMoney, type UndoEffect } from '@ffm/models';
 import type { Db } from '../../database/schema';
 import type { CompanyScope } from '../../http/scope';
 import type { Writing } from '../../workers/tasks';
+import { sumOf } from '../exact';
 import { announceSalesChange } from './announce';
 import { bySale, countedClaim, factsOf, loadClaims, onDay, type StoredClaim } from './claims';
 import { SalesDay, saveDays } from './days';
@@ -51,12 +52,14 @@ async function withdrawalsOn(db: Db, networkId: string, day: SalesDay, suppliers
 export async function withdrawalEffect(db: Db, scope: CompanyScope, batchId: string): Promise<UndoEffect> {
   const { suppliers, days } = await loadSupply(db, scope, batchId);
   const effect = { removed: 0, kept: 0 };
+  const restored: StoredClaim[] = [];
   for (const day of days) {
     for (const { before, after } of await withdrawalsOn(db, scope.networkId, day, suppliers)) {
       if (before) effect[after ? 'kept' : 'removed']++;
+      else if (after) restored.push(after);
     }
   }
-  return effect;
+  return { ...effect, restored: { sales: restored.length, total: toMoney(sumOf(restored, ({ total }) => total)) } };
 }
 
 /** Takes back all that a batch said. Its sales go or pass to their next supplier, and what it cancelled comes back. */
