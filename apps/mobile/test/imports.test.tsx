@@ -47,6 +47,7 @@ const table: TableReading = {
   numberFormat: null,
   dateOrder: 'day_first',
   totalsMode: null,
+  cancellationMode: null,
   questions: [],
   remembered: false,
   statedTotal: null,
@@ -122,7 +123,7 @@ test('duplicates are left out until the user chooses to keep them', async () => 
 });
 
 test('a file of cancellations alone can be confirmed', async () => {
-  await openPreview(() => previewOf({ rowsOk: 0, total: '0.00', cancels: { sales: 1, total: '47.00' } }));
+  await openPreview(() => previewOf({ rowsOk: 0, total: '0.00', cancels: { sales: 1, total: '47.00', early: 0 } }));
   expect(await screen.findByText('This import cancels 1 stored sale of R$ 47.00.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm import' })).toBeEnabled();
 });
@@ -174,6 +175,12 @@ test('a file that cannot be read says so, and offers the system settings', async
   await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
   expect(backend.requests(importEndpoints.preview)).toEqual([]);
+});
+
+test('cancellations that come before their sales can be confirmed', async () => {
+  await openPreview(() => previewOf({ rowsOk: 0, total: '0.00', cancels: { sales: 0, total: '0.00', early: 2 } }));
+  expect(screen.getByText(/^2 cancellations are of sales that are not imported yet/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm import' })).toBeEnabled();
 });
 
 test('undo asks first, with what goes and what stays', async () => {

@@ -1,3 +1,5 @@
+import { addDays } from '@ffm/models';
+
 export interface ModelSale {
   company: 'a' | 'b';
   date: string;
@@ -13,6 +15,8 @@ export interface ModelSale {
 
 interface ModelRecord {
   identity: string;
+  /** As it was first mentioned. */
+  sale: ModelSale;
   versions: { supplier: string; source: string; sale: ModelSale }[];
   cancelledBy: string[];
 }
@@ -34,7 +38,10 @@ export class SalesModel {
   importFile(batch: string, source: string, sales: ModelSale[], keepDuplicates: boolean) {
     const before = structuredClone(this.records);
     const countedBefore = this.counted().length;
-    for (const sale of sales) if (sale.cancelled && sale.id !== null) this.recordOf(sale).cancelledBy.push(batch);
+    const cancellations = sales.filter((sale) => sale.cancelled && sale.id !== null);
+    const early = cancellations.filter((sale) => !this.records.some(({ identity }) => identity === identityOf(sale)));
+    for (const sale of cancellations) this.recordOf(sale).cancelledBy.push(batch);
+    this.cancelRefunds(sales);
     const cancelled = countedBefore - this.counted().length;
 
     const matched = new Set<ModelRecord>();
@@ -49,13 +56,13 @@ export class SalesModel {
         matched.add(match);
         if ((match.versions[0]?.sale.total ?? sale.total) === sale.total) match.versions.push(version);
       } else if (keepDuplicates || !isCovered) {
-        const record = { identity: identityOf(sale), versions: [version], cancelledBy: [] };
+        const record = { identity: identityOf(sale), sale, versions: [version], cancelledBy: [] };
         this.records.push(record);
         matched.add(record);
         added++;
       }
     }
-    if (added + cancelled > 0) return added;
+    if (added + cancelled + early.length > 0) return added;
     this.records = before;
     return null;
   }
@@ -76,10 +83,32 @@ export class SalesModel {
     this.records = this.records.filter(({ versions, cancelledBy }) => versions.length + cancelledBy.length > 0);
   }
 
+  /** The history's refunds are all smaller than its sales. */
+  private cancelRefunds(sales: ModelSale[]) {
+    const isBehind = (sale, refund) =>
+      sale.total >= 0 &&
+      sale.id !== null &&
+      ['company', 'pos', 'id'].every((field) => sale[field] === refund[field]) &&
+      sale.date <= refund.date &&
+      refund.date <= addDays(sale.date, 90);
+    const stored = this.records.flatMap(({ versions }) => versions.slice(0, 1).map(({ sale }) => sale));
+    const refunds = [
+      ...sales.filter(({ cancelled }) => !cancelled),
+      ...stored.filter((refund) => sales.some((sale) => sale.cancelled && isBehind(sale, refund))),
+    ].filter(({ total }) => total < 0);
+    const known = [...sales, ...this.records.map(({ sale }) => sale)];
+    for (const refund of refunds) {
+      const [latest] = known.filter((sale) => isBehind(sale, refund)).sort((a, b) => b.date.localeCompare(a.date));
+      const cancelledBy =
+        (latest && this.records.find(({ identity }) => identity === identityOf(latest))?.cancelledBy) ?? [];
+      if (cancelledBy.length > 0) this.recordOf(refund).cancelledBy.push(...cancelledBy);
+    }
+  }
+
   private recordOf(sale: ModelSale) {
     const identity = identityOf(sale);
     if (!this.records.some((record) => record.identity === identity))
-      this.records.push({ identity, versions: [], cancelledBy: [] });
+      this.records.push({ identity, sale, versions: [], cancelledBy: [] });
     return this.records.find((record) => record.identity === identity);
   }
 }

@@ -62,6 +62,10 @@ export type DateOrder = z.infer<typeof dateOrderSchema>;
 export const totalsModeSchema = z.enum(['per_line', 'per_sale']);
 export type TotalsMode = z.infer<typeof totalsModeSchema>;
 
+/** Whether a cancelled row that repeats a live one of its sale cancels that one too, or is only left out. */
+export const cancellationModeSchema = z.enum(['cancels_twin', 'stands_alone']);
+export type CancellationMode = z.infer<typeof cancellationModeSchema>;
+
 /** What the user picked for the tables whose header has this signature. What is left out is worked out. */
 export const tableChoiceSchema = z.object({
   signature: z.string().max(64),
@@ -69,6 +73,7 @@ export const tableChoiceSchema = z.object({
   numberFormat: numberFormatSchema.optional(),
   dateOrder: dateOrderSchema.optional(),
   totalsMode: totalsModeSchema.optional(),
+  cancellationMode: cancellationModeSchema.optional(),
 });
 export type TableChoice = z.infer<typeof tableChoiceSchema>;
 
@@ -101,8 +106,9 @@ export const tableReadingSchema = tableLayoutSchema.extend({
   numberFormat: numberFormatSchema.nullable(),
   dateOrder: dateOrderSchema.nullable(),
   totalsMode: totalsModeSchema.nullable(),
-  /** What the file leaves open. The rows that depend on it fail until the user chooses. */
-  questions: z.array(z.enum(['numberFormat', 'totalsMode'])),
+  cancellationMode: cancellationModeSchema.nullable(),
+  /** What the file leaves open. Until the user chooses, dates keep `dateOrder`, and rows that depend on the rest fail. */
+  questions: z.array(z.enum(['numberFormat', 'dateOrder', 'totalsMode', 'cancellationMode'])),
   /** Whether choices made for an earlier file with this header were used. */
   remembered: z.boolean(),
   /** The amount on the file's own total line. */

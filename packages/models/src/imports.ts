@@ -71,8 +71,11 @@ export const importFindingsSchema = z.object({
   tables: z.array(tableReadingSchema).optional(),
   /** The duplicates that `keepDuplicates` would add: rows with no id, and rows held back for another source. */
   keepable: z.object({ rows: z.number(), heldBack: z.number(), total: moneySchema }).optional(),
-  /** The stored sales that the upload's cancellations would take out. Any makes it worth a commit, even with no row OK. */
-  cancels: z.object({ sales: z.number(), total: moneySchema }).optional(),
+  /**
+   * The stored sales that the upload's cancellations would take out, and how many come `early`, before their sale.
+   * Any of either makes it worth a commit, even with no row OK.
+   */
+  cancels: z.object({ sales: z.number(), total: moneySchema, early: z.number() }).optional(),
   /** Every readable invoice of an invoice upload, in the order of the files. */
   invoices: z.array(previewedInvoiceSchema).optional(),
 });

@@ -84,7 +84,7 @@ export function ColumnPicker({ kind, table, onApply, onCancel, ...initial }: Pro
         {onCancel && (
           <Section title={t('imports.picker.formats')}>
             {formatNames
-              .filter((name) => kind === 'sales' || name !== 'totalsMode')
+              .filter((name) => kind === 'sales' || name === 'numberFormat' || name === 'dateOrder')
               .map((name) => (
                 <SelectBox<FormatOption>
                   key={name}

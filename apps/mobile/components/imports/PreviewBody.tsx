@@ -34,7 +34,7 @@ export function PreviewBody({ preview, companyId, onChoose, onAdjust, onReadAgai
   const tally = keeping ? withKeptDuplicates(preview) : preview;
   const namesFiles = [...errors, ...warnings].some(({ file }) => file !== preview.fileName) || preview.fileCount > 1;
   const isAsking = tables.some(({ questions }) => questions.length > 0);
-  const changesNothing = tally.rowsOk === 0 && !cancels?.sales;
+  const changesNothing = tally.rowsOk === 0 && !cancels?.sales && !cancels?.early;
 
   return (
     <>
@@ -49,6 +49,9 @@ export function PreviewBody({ preview, companyId, onChoose, onAdjust, onReadAgai
         )}
         {cancels && cancels.sales > 0 && (
           <Notice tone="warning" text={t('imports.preview.cancels', { count: cancels.sales, total: cancels.total })} />
+        )}
+        {cancels && cancels.early > 0 && tally.rowsOk === 0 && (
+          <Notice text={t('imports.preview.cancelsEarly', { count: cancels.early })} />
         )}
         {keepable && keepable.rows > 0 && (
           <Card>

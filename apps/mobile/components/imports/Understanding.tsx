@@ -23,9 +23,10 @@ export function OpenQuestions({
   const table = tables.find(({ questions }) => questions.length > 0);
   const question = table?.questions[0];
   if (!table || !question) return null;
+  const answers = formatOptions[question].filter((option) => option !== 'year_first');
   return (
     <Notice tone="warning" icon="help-circle-outline" text={t(`imports.questions.${question}`, { file: table.file })}>
-      {formatOptions[question].map((option) => (
+      {answers.map((option) => (
         <AppButton
           key={option}
           variant="outline"

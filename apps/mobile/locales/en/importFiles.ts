@@ -5,6 +5,8 @@ export const importFiles = {
     ...(fileProblems as Record<FileProblemCode, string>),
     row_sale_conflict: 'The sale {{value}} is already stored with another total, {{stored, money}}',
     stated_total_differs: "The file's total line says {{stated, money}}, but its valid rows add up to {{sum, money}}",
+    refund_of_cancelled_sale:
+      'The sale {{value}} of {{total, money}} is cancelled in full, so its refund of {{refund, money}} is not taken out as well',
     no_file: 'Choose at least one file',
     nothing_to_import: 'This import would change nothing. Its rows may have been imported since the preview',
     sales_too_large: 'These amounts or quantities add up to more than can be stored. Check them',

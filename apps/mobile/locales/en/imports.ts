@@ -48,6 +48,9 @@ export const imports = {
     nothingValid: 'There is no row to import.',
     cancels_one: 'This import cancels {{count}} stored sale of {{total, money}}.',
     cancels_other: 'This import cancels {{count}} stored sales, {{total, money}} in all.',
+    cancelsEarly_one: '{{count}} cancellation is of a sale that is not imported yet. It applies if that sale comes.',
+    cancelsEarly_other:
+      '{{count}} cancellations are of sales that are not imported yet. They apply if those sales come.',
     keep_one: 'Import {{number}} duplicate anyway',
     keep_other: 'Import {{number}} duplicates anyway',
     keepEqual: 'With no id, equal rows are taken for the same record. If these are new, they add {{total, money}}.',
@@ -68,7 +71,9 @@ export const imports = {
   },
   questions: {
     numberFormat: 'Some numbers in {{file}} can be read in two ways. How are they written?',
+    dateOrder: 'The dates in {{file}} can be read in two ways. Which comes first, the day or the month?',
     totalsMode: 'Sales in {{file}} have several rows. What does the total on each row stand for?',
+    cancellationMode: 'In {{file}}, a cancelled row repeats a valid row of the same sale. What does it do?',
   },
   understood: {
     title: 'How the file was read',
@@ -89,6 +94,9 @@ export const imports = {
     totalsMode: 'Total on each row',
     per_line: 'That row alone',
     per_sale: 'The whole sale, repeated',
+    cancellationMode: 'A cancelled row that repeats a valid one',
+    cancels_twin: 'Cancels the valid row too',
+    stands_alone: 'Is only left out',
   },
   fields: {
     date: 'Date',

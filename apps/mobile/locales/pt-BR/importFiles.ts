@@ -28,12 +28,15 @@ export const importFiles: typeof english = {
     row_amount_invalid: '"{{value}}" não é um valor válido no formato deste arquivo',
     row_quantity_invalid: '"{{value}}" não é uma quantidade válida',
     row_number_ambiguous: '"{{value}}" pode ter milhares ou decimais. Escolha o formato dos números',
+    row_number_exponent:
+      'Uma planilha arredondou um número para "{{value}}". Formate essa coluna como número e salve de novo',
     row_payment_missing: 'Falta a forma de pagamento',
     row_status_unknown: 'A situação "{{value}}" não é conhecida',
     row_id_ruined: 'Uma planilha transformou um código em "{{value}}". Exporte de novo com essa coluna como texto',
     row_text_too_long: '"{{value}}" é longo demais para a coluna',
     row_sale_failed: 'Outra linha desta venda tem erro: a linha {{line}}',
     row_totals_ambiguous: 'O total pode ser de cada linha ou da venda inteira. Escolha qual',
+    row_cancellation_ambiguous: 'Esta venda aparece como válida e como cancelada. Escolha o que a linha cancelada faz',
     row_totals_differ: 'As linhas desta venda não repetem o mesmo total',
     row_sale_conflict: 'A venda {{value}} já está salva com outro total, {{stored, money}}',
     row_sale_id_needed: 'Estas linhas repetem o total de uma mesma venda. Escolha a coluna com o número da venda',
@@ -51,8 +54,11 @@ export const importFiles: typeof english = {
     stated_total_differs:
       'A linha de total do arquivo diz {{stated, money}}, mas as linhas válidas somam {{sum, money}}',
     dates_may_be_month_first: 'Datas como {{value}} foram lidas com o dia primeiro. Confira se o mês não vem antes',
+    dates_may_be_day_first: 'Datas como {{value}} foram lidas com o mês primeiro. Confira se o dia não vem antes',
     dates_read_month_first: 'As datas foram lidas com o mês primeiro, porque {{value}} não existe com o dia primeiro',
     dates_in_future: 'Há datas no futuro, a começar por esta linha',
+    refund_of_cancelled_sale:
+      'A venda {{value}}, de {{total, money}}, está cancelada por inteiro, então seu estorno de {{refund, money}} não é descontado de novo',
     net_amount_used: 'O arquivo não tem valor bruto, então foi usada a coluna "{{value}}"',
     column_rivalled: 'Foi usada a coluna "{{value}}", mas "{{other}}" pode trazer o mesmo dado. Confira as colunas',
     sheet_skipped: 'Esta aba não foi lida, porque suas colunas não são as da tabela principal',

@@ -55,6 +55,8 @@ export const imports: typeof english = {
     nothingValid: 'Não há nenhuma linha a importar.',
     cancels_one: 'Esta importação cancela {{count}} venda já salva, de {{total, money}}.',
     cancels_other: 'Esta importação cancela {{count}} vendas já salvas, que somam {{total, money}}.',
+    cancelsEarly_one: '{{count}} cancelamento é de uma venda ainda não importada. Ele vale se ela chegar.',
+    cancelsEarly_other: '{{count}} cancelamentos são de vendas ainda não importadas. Eles valem se elas chegarem.',
     keep_one: 'Importar {{number}} repetida mesmo assim',
     keep_other: 'Importar {{number}} repetidas mesmo assim',
     keepEqual: 'Sem um número, linhas iguais contam como o mesmo registro. Se forem novas, somam {{total, money}}.',
@@ -75,7 +77,9 @@ export const imports: typeof english = {
   },
   questions: {
     numberFormat: 'Alguns números de {{file}} podem ser lidos de dois jeitos. Como estão escritos?',
+    dateOrder: 'As datas de {{file}} podem ser lidas de dois jeitos. O que vem primeiro, o dia ou o mês?',
     totalsMode: 'Há vendas com várias linhas em {{file}}. O total de cada linha é de quê?',
+    cancellationMode: 'Em {{file}}, uma linha cancelada repete uma linha válida da mesma venda. O que ela faz?',
   },
   understood: {
     title: 'Como o arquivo foi lido',
@@ -96,6 +100,9 @@ export const imports: typeof english = {
     totalsMode: 'Total de cada linha',
     per_line: 'Só daquela linha',
     per_sale: 'Da venda inteira, repetido',
+    cancellationMode: 'Linha cancelada que repete uma válida',
+    cancels_twin: 'Cancela também a linha válida',
+    stands_alone: 'Só fica de fora',
   },
   fields: {
     date: 'Data',

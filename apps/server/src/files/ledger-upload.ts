@@ -50,7 +50,7 @@ function readLedgerTable(table: Table, context: ReadingContext, reading: LedgerR
     reader.checkTotal('credit', credit),
     reader.checkTotal('debit', debit, -debit),
   ];
-  reader.report(reading, { statedTotal: stated[0] ?? null, totalsMode: null });
+  reader.report(reading, { statedTotal: stated[0] ?? null, totalsMode: null, cancellationMode: null });
 }
 
 function readEntry(reader: TableReader, row: GridRow, signedAmount: Centavos | Fault): EntryInFile | Fault {

@@ -1,5 +1,6 @@
 import type { Centavos, Direction, ImportProblem, LocalDate, TableReading } from '@ffm/models';
 import type { IncomingSale } from '../sales/incoming';
+import type { TableWithOpenDates } from './tables/date-order';
 
 /** What an upload's files hold, before any of it is compared with what is stored. */
 export interface UploadReading<File> {
@@ -12,10 +13,12 @@ export interface UploadReading<File> {
   rowsIgnored: number;
   /** Goes into the preview's findings as it is. */
   tables: TableReading[];
+  /** For `askOfDateOrders`, once every table is read. */
+  openDates: TableWithOpenDates[];
 }
 
 export function emptyReading<File>(): UploadReading<File> {
-  return { files: [], errors: [], warnings: [], rowsFailed: 0, rowsIgnored: 0, tables: [] };
+  return { files: [], errors: [], warnings: [], rowsFailed: 0, rowsIgnored: 0, tables: [], openDates: [] };
 }
 
 export interface SaleInFile extends IncomingSale {
@@ -33,6 +36,8 @@ export interface SalesFile {
   name: string;
   /** The signature of the table's header, or `NFCE_SOURCE`. Sale ids are comparable within one source. */
   source: string;
+  /** Of an NFC-e or its cancellation, which is then the only sale. */
+  accessKey?: string;
   /** An id appears once as a sale and at most once more as a refund. Live sales are of active companies in scope. */
   sales: SaleInFile[];
 }

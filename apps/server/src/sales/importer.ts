@@ -7,13 +7,16 @@ import {
   type ImportTally,
 } from '@ffm/models';
 import { raiseImportFinished } from '../alerts/raise';
+import type { Db } from '../database/schema';
 import { Fault, shorten } from '../files/problems';
 import type { SaleInFile, SalesFile } from '../files/readings';
 import { readSalesUpload } from '../files/sales-upload';
 import { ApiError } from '../http/api-error';
 import type { Importer } from '../imports/importer';
 import { sumOf } from './exact';
-import { redateLateCancellations } from './late-cancellations';
+import type { FileOffer } from './linked/cancellation';
+import { linkNfceEvents } from './linked/nfce-events';
+import { cancelRefunds } from './linked/refunds';
 import { distinct } from './maps';
 import { judge, loadComparison, type Outcome, type Verdict } from './store/compare';
 import { storeSales } from './store/store-sales';
@@ -31,9 +34,9 @@ type FileVerdict = Verdict<SaleInFile>;
 export const salesImporter: Importer<SalesPayload> = {
   async inspect(db, scope, upload) {
     const { files, errors, warnings, tables, rowsFailed, rowsIgnored } = await readSalesUpload(db, scope, upload);
-    await redateLateCancellations(db, scope, files);
+    const linked = await withLinkedCancellations(db, scope.networkId, files);
     const payload = { files, rowsFailed, rowsIgnored };
-    const comparison = await loadComparison(db, scope, files);
+    const comparison = await loadComparison(db, scope, linked.offers);
     const verdicts = judge(comparison, false);
     const cancelled = verdicts.flatMap((verdict) => verdict.cancelled ?? []);
     const mayKeepMore = verdicts.some(
@@ -43,10 +46,10 @@ export const salesImporter: Importer<SalesPayload> = {
       tally: tallyOf(verdicts, payload),
       findings: {
         errors: withConflicts(errors, files, verdicts),
-        warnings,
+        warnings: [...warnings, ...linked.warnings],
         tables,
         keepable: keepableOf(verdicts, mayKeepMore ? judge(comparison, true) : verdicts),
-        cancels: { sales: cancelled.length, total: toMoney(totalIn(cancelled)) },
+        cancels: { sales: cancelled.length, total: toMoney(totalIn(cancelled)), early: earlyIn(verdicts).length },
       },
       companyIds: distinct(verdicts, ({ sale }) => sale.companyId),
       payload,
@@ -54,11 +57,12 @@ export const salesImporter: Importer<SalesPayload> = {
   },
 
   async commit(writing, scope, { batchId, fileName, fileCount, payload, keepDuplicates }) {
+    const { offers } = await withLinkedCancellations(writing.tx, scope.networkId, payload.files);
     const verdicts = await storeSales(writing, scope, {
-      offers: payload.files,
+      offers,
       batch: { id: batchId, keepDuplicates },
     });
-    const changes = having(verdicts, 'added', 'cancels');
+    const changes = [...having(verdicts, 'added', 'cancels'), ...earlyIn(verdicts)];
     if (changes.length === 0) throw new ApiError('nothing_to_import');
 
     const tally = tallyOf(verdicts, payload);
@@ -81,6 +85,25 @@ export const salesImporter: Importer<SalesPayload> = {
   undo: withdrawBatch,
 };
 
+/** The files, and the cancellations that follow from them on other days or of other records. */
+async function withLinkedCancellations(
+  db: Db,
+  networkId: string,
+  files: SalesFile[],
+): Promise<{ offers: FileOffer[]; warnings: ImportProblem[] }> {
+  const ofEvents = await linkNfceEvents(db, networkId, files);
+  const { offers, warnings } = await cancelRefunds(db, networkId, files);
+  return { offers: [...files, ...ofEvents, ...offers], warnings };
+}
+
+function isStated({ sale }: FileVerdict): boolean {
+  return sale.lines.length > 0;
+}
+
+function earlyIn(verdicts: FileVerdict[]): FileVerdict[] {
+  return having(verdicts, 'cancels_early').filter(isStated);
+}
+
 function having(verdicts: FileVerdict[], ...outcomes: Outcome[]): FileVerdict[] {
   return verdicts.filter(({ outcome }) => outcomes.includes(outcome));
 }
@@ -94,7 +117,7 @@ function totalIn(sales: { total: number }[]): number {
 }
 
 function periodOf(verdicts: FileVerdict[]): DateRange | null {
-  const dates = distinct(verdicts, ({ sale }) => sale.date).sort();
+  const dates = distinct(verdicts.filter(isStated), ({ sale }) => sale.date).sort();
   const [from, to] = [dates[0], dates.at(-1)];
   return from && to ? { from, to } : null;
 }

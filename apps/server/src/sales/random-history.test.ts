@@ -182,8 +182,10 @@ async function expectPlainSums(network, model: SalesModel, { edges, companies })
 }
 
 async function importFile(admin, model: SalesModel, { sales, source, keep }) {
-  // Rows of one id would be one ticket, which is the reader's business.
-  const differ = (a, b) => a.id === null || identityOf({ ...a, total: 0 }) !== identityOf({ ...b, total: 0 });
+  // Rows of one id would be one ticket, or a sale and its later cancellation, which is the reader's business.
+  const placeOf = (sale, anyDay) => identityOf({ ...sale, total: 0, ...(anyDay && { date: '' }) });
+  const differ = (a, b) =>
+    a.id === null || placeOf(a, a.cancelled !== b.cancelled) !== placeOf(b, a.cancelled !== b.cancelled);
   const distinct = sales.filter((sale, index) => sales.slice(0, index).every((earlier) => differ(sale, earlier)));
   const preview = await admin.preview(
     'sales',

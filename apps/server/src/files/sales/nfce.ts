@@ -65,7 +65,7 @@ export async function readNfceFiles(
     if (sale.cancelled) reading.rowsIgnored++;
     // The document knows the sale's day, which its cancellation does not.
     if (!isEvent || !documentKeys.has(accessKey))
-      reading.files.push({ name: file, source: NFCE_SOURCE, sales: [sale] });
+      reading.files.push({ name: file, source: NFCE_SOURCE, accessKey, sales: [sale] });
   }
   for (const { file, line, outcome } of found) {
     if (outcome instanceof Fault) errors.push(outcome.at(file, line));

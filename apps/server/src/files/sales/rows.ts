@@ -42,7 +42,10 @@ export interface SaleRow {
   secondOfDay: number | null;
   terminal: string | null;
   saleId: string | null;
+  /** An `unpaid` row neither counts nor cancels. */
   status: 'live' | 'cancelled' | 'unpaid';
+  /** Cancelled by sending the money back. */
+  isReversal: boolean;
   amount: Centavos;
   paymentMethod: PaymentMethod;
   segment: string | null;
@@ -78,7 +81,7 @@ export function readSaleRows(reader: TableReader): SaleRow[] {
     row.amount = amount instanceof Fault ? 0 : amount;
     if (!status || (status === 'refund' && row.amount > 0)) return Fault.quoting('row_status_unknown', statusText);
     if (status === 'cancelled' || status === 'unpaid') row.status = status;
-    if (status === 'reversed' && row.amount >= 0) row.status = 'cancelled';
+    if (status === 'reversed' && row.amount >= 0) [row.status, row.isReversal] = ['cancelled', true];
 
     const channelText = reader.text(cells, 'channel');
     const [paymentMethod, channel, item] = [readPayment(paymentText), readChannel(channelText), readItem(cells, row)];
@@ -144,6 +147,7 @@ function blankRow(line: number): SaleRow {
     terminal: null,
     saleId: null,
     status: 'live',
+    isReversal: false,
     amount: 0,
     paymentMethod: 'other',
     segment: null,

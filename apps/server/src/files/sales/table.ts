@@ -5,26 +5,33 @@ import { Fault } from '../problems';
 import type { SaleInFile, SalesReading } from '../readings';
 import type { Table } from '../tables/table';
 import { TableReader } from '../tables/table-reader';
+import { applyCancelledRows } from './cancelled-rows';
+import { pairReversals } from './reversals';
 import { readSaleRows, type SaleRow } from './rows';
-import { groupIntoTickets, liveRowsOf, type Ticket } from './tickets';
+import { groupIntoTickets, rowsWith, type Ticket } from './tickets';
 import { addsUpTo, decideTotalsMode, hasOneAmount, listedValueOf } from './totals-mode';
 
 export function readSalesTable(table: Table, context: ReadingContext, reading: SalesReading): void {
   const reader = new TableReader('sales', table, context);
   const tickets = groupIntoTickets(readSaleRows(reader));
+  const cancellationMode = applyCancelledRows(
+    tickets,
+    table.chosen.cancellationMode ?? table.remembered.cancellationMode,
+  );
+  pairReversals(tickets);
   const mode = table.chosen.totalsMode ?? decideTotalsMode(tickets, table.remembered.totalsMode);
   const sales: SaleInFile[] = [];
   let sum = 0;
 
   for (const ticket of tickets) {
-    const live = liveRowsOf(ticket);
-    const fault = ticket[0].fault ?? faultOfTotals(live, mode);
+    const live = rowsWith('live', ticket);
+    const fault = ticket.find((row) => row.fault)?.fault ?? faultOfTotals(live, mode);
     if (fault) {
       for (const row of ticket) reader.fail(row.fault ?? fault, row.line);
       continue;
     }
     reading.rowsIgnored += ticket.length - live.length;
-    const rows = live.length > 0 ? live : ticket.filter(({ status }) => status === 'cancelled');
+    const rows = live.length > 0 ? live : rowsWith('cancelled', ticket);
     if (!isTicket(rows)) continue;
     const sale = toSale(rows, mode === 'per_sale' ? repeatedTotalOf(ticket, rows) : null);
     sales.push(sale);
@@ -33,7 +40,7 @@ export function readSalesTable(table: Table, context: ReadingContext, reading: S
 
   reading.files.push({ name: table.layout.file, source: table.layout.signature, sales });
   const statedTotal = reader.checkTotal('total', sum);
-  reader.report(reading, { statedTotal, totalsMode: mode === 'ambiguous' ? null : mode });
+  reader.report(reading, { statedTotal, cancellationMode, totalsMode: mode === 'ambiguous' ? null : mode });
 }
 
 function isTicket(rows: SaleRow[]): rows is Ticket {

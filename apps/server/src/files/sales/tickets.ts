@@ -7,12 +7,21 @@ export type Ticket = [SaleRow, ...SaleRow[]];
 
 const REFUND_MARK = '\nrefund';
 
-function amountOf(rows: SaleRow[]): number {
+export function rowsWith(status: SaleRow['status'], rows: SaleRow[]): SaleRow[] {
+  return rows.filter((row) => row.status === status);
+}
+
+export function amountOf(rows: SaleRow[]): number {
   return rows.reduce((sum, { amount }) => sum + amount, 0);
 }
 
 function identityOf(row: SaleRow, companyId = row.companyId, date = row.date): string {
   return `${companyId}\n${date}\n${codeKeyOf(row.terminal ?? '')}\n${codeKeyOf(row.saleId ?? '')}`;
+}
+
+/** A sale's identity on whatever day. */
+export function numberOf([first]: Ticket): string {
+  return identityOf(first, first.companyId, '');
 }
 
 function append<Value>(lists: Map<string, [Value, ...Value[]]>, key: string, value: Value): void {
@@ -41,31 +50,9 @@ export function groupIntoTickets(rows: SaleRow[]): Ticket[] {
     const bad = ticket.find((row) => row.fault);
     if (bad) failBecauseOf(bad, ticket);
   }
-  cancelRefundsOfCancelledSales(byIdentity);
   failOwnersOfStrays(rows, [...byIdentity.values()]);
   failUnnumberedRepeats(rows);
   return tickets;
-}
-
-/**
- * The rows that count. A statement lists a cancelled sale twice, as approved and later as cancelled, and then none does.
- * A cancelled item, or a payment that was cancelled and made again, drops only its own row.
- */
-export function liveRowsOf(ticket: Ticket): SaleRow[] {
-  const live = ticket.filter(({ status }) => status === 'live');
-  if (live.length === ticket.length || ticket.some(({ item }) => item)) return live;
-  const lastSecond = live.reduce((last, { secondOfDay }) => Math.max(last, secondOfDay ?? Infinity), 0);
-  const later = ticket.filter(({ status, secondOfDay }) => status === 'cancelled' && (secondOfDay ?? 0) > lastSecond);
-  return later.length > 0 && amountOf(later) === amountOf(live) ? [] : live;
-}
-
-/** A file may mark a sale as reversed and also list the money going back, which would take it out twice. */
-function cancelRefundsOfCancelledSales(byIdentity: Map<string, Ticket>): void {
-  for (const [key, sale] of byIdentity) {
-    if (!sale.every(({ status, fault }) => status === 'cancelled' && !fault)) continue;
-    const refund = byIdentity.get(key + REFUND_MARK)?.filter(({ status }) => status === 'live') ?? [];
-    if (amountOf(refund) === -amountOf(sale)) for (const row of refund) row.status = 'cancelled';
-  }
 }
 
 function failBecauseOf(bad: SaleRow, ticket: Ticket): void {

@@ -26,7 +26,7 @@ export function addsUpTo(rows: SaleRow[], amount: Centavos): boolean {
 
 function evidenceOf(ticket: Ticket): Evidence | null {
   if (ticket.length === 1 || ticket[0].fault) return null;
-  const rows = ticket.filter(({ item, amount }) => item && amount !== 0);
+  const rows = ticket.filter(({ item, amount, status }) => item && amount !== 0 && status !== 'unpaid');
   const [first, second] = rows;
   if (!first || !second) return null;
   if (rows.every((row) => addsUpTo([row], row.amount))) return { mode: 'per_line', sure: true };

@@ -27,11 +27,13 @@ export interface RowMoment {
 }
 
 const NUMBER_FIELDS: TableField[] = ['total', 'quantity', 'unit_price', 'amount', 'debit', 'credit'];
+const MERIDIEM = /\d ?[ap]\.? ?m\b/i;
 /** Where a wrong guess between two columns would change the figures. */
 const DECISIVE_FIELDS: TableField[] = ['date', 'cnpj', 'total', 'amount', 'status'];
 /** Each question that a preview may ask, and the row error that raises it. */
 const QUESTIONS = [
   ['numberFormat', 'row_number_ambiguous'],
+  ['cancellationMode', 'row_cancellation_ambiguous'],
   ['totalsMode', 'row_totals_ambiguous'],
 ] as const;
 
@@ -115,21 +117,30 @@ export class TableReader {
   }
 
   /** Adds this table's errors, warnings and description to the upload's. `statedTotal` comes from `checkTotal`. */
-  report(reading: UploadReading<unknown>, found: Pick<TableReading, 'statedTotal' | 'totalsMode'>): void {
+  report(
+    reading: UploadReading<unknown>,
+    found: Pick<TableReading, 'statedTotal' | 'totalsMode' | 'cancellationMode'>,
+  ): void {
     const { layout, chosen, remembered } = this.table;
     if (!chosen.columns && !remembered.columns) this.warnOfGuessedColumns();
     for (const error of this.errors.sort((a, b) => (a.line ?? 0) - (b.line ?? 0))) reading.errors.push(error);
     for (const warning of this.warnings.values()) reading.warnings.push(warning);
     reading.rowsFailed += this.errors.length;
-    reading.tables.push({
+    const described: TableReading = {
       ...layout,
+      ...found,
       numberFormat: this.numbers.format,
       dateOrder: this.dates.order,
-      totalsMode: found.totalsMode,
       questions: QUESTIONS.filter(([, cause]) => this.errors.some(({ code }) => code === cause)).map(([name]) => name),
       remembered: this.context.remembered.has(layout.signature),
-      statedTotal: found.statedTotal,
-    });
+    };
+    reading.tables.push(described);
+    if (this.dates.open) {
+      const hasMeridiem = this.table.rows.some((row) =>
+        MERIDIEM.test(this.text(row, 'time') || this.text(row, 'date')),
+      );
+      reading.openDates.push({ ...this.dates.open, table: described, hasMeridiem, today: this.today });
+    }
   }
 
   /** Holds the file's own total line against our sum, or against any of the sums that it could mean. */

@@ -6,6 +6,7 @@ import { Fault } from '../problems';
 import type { UploadReading } from '../readings';
 import { asBuffer, isOfficeFile, isZip, listZip, UnpackingBudget } from '../zip';
 import { decodeText, readCsv } from './csv';
+import { askOfDateOrders } from './date-order';
 import type { Grid } from './grid';
 import { headerScore } from './headers';
 import { findTable, IncompleteTable, type Table } from './table';
@@ -52,6 +53,8 @@ export async function visitTables(
       visitor.table(table);
     }
   }
+
+  askOfDateOrders(reading);
 
   const [problem] = unreadable;
   if (problem && unreadable.length === files.length) {

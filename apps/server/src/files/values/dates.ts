@@ -95,19 +95,28 @@ interface OrderChoices {
   remembered?: DateOrder;
 }
 
+export interface OpenDates {
+  example: string;
+  /** As they were read, and with day and month swapped. */
+  dates: LocalDate[];
+  otherwise: LocalDate[];
+  isRemembered: boolean;
+}
+
 /** Reads the days of one table, all in one order. */
 export class DateReader {
   /** Null where months are named, or no date could be read. */
   readonly order: DateOrder | null;
   /** Set where the order was worked out on thin evidence, and the user should look at it. */
   readonly doubt: Fault | null = null;
+  /** Set where every date could be read the other way too. */
+  readonly open: OpenDates | null = null;
   private readonly dates = new Map<string, LocalDate | null>();
 
   constructor(texts: Iterable<string>, { chosen, remembered }: OrderChoices) {
     const days = new Map([...new Set(texts)].map((text) => [text, parseDay(text)]));
     const open = [...days].flatMap(([text, day]) => (day?.order === 'open' ? [{ text, day }] : []));
     const datesIn = (order: DateOrder): LocalDate[] => open.flatMap(({ day }) => toDate(day, order) ?? []).sort();
-    const [dayFirst, monthFirst] = [datesIn('day_first'), datesIn('month_first')];
 
     const usual = remembered ?? 'day_first';
     const rival = usual === 'day_first' ? 'month_first' : 'day_first';
@@ -120,12 +129,16 @@ export class DateReader {
       return;
     }
     this.order = order;
-    if (chosen || order === remembered) return;
-    // The first twelve days of a month, written month first, read as one day in each of twelve months.
-    const isScattered = monthFirst.length === dayFirst.length && spanOf(dayFirst) > 10 * spanOf(monthFirst);
-    const telling = open.find(({ day }) => !toDate(day, 'day_first')) ?? example;
-    if (order === 'month_first') this.doubt = Fault.quoting('dates_read_month_first', telling.text);
-    else if (isScattered) this.doubt = Fault.quoting('dates_may_be_month_first', example.text);
+    if (chosen) return;
+    const otherwise = datesIn(order === usual ? rival : usual);
+    const dates = datesIn(order);
+    if (otherwise.length === dates.length) {
+      const telling = open.find(({ day }) => toDate(day, usual) !== toDate(day, rival));
+      if (telling) this.open = { example: telling.text, dates, otherwise, isRemembered: order === remembered };
+    } else if (order === 'month_first' && order !== remembered) {
+      const telling = open.find(({ day }) => !toDate(day, 'day_first')) ?? example;
+      this.doubt = Fault.quoting('dates_read_month_first', telling.text);
+    }
   }
 
   /** Takes one of the texts that the reader was built with. */
@@ -133,8 +146,4 @@ export class DateReader {
     if (text === '') return new Fault('row_date_missing');
     return this.dates.get(text) ?? Fault.quoting('row_date_invalid', text);
   }
-}
-
-function spanOf(sorted: LocalDate[]): number {
-  return Date.parse(sorted.at(-1) ?? '') - Date.parse(sorted[0] ?? '');
 }

@@ -9,6 +9,8 @@ const SHAPES: Record<NumberFormat, RegExp> = {
 /** Bookkeepers write a credit as "10,00 C" and a debit as "10,00 D". */
 export const SIDE_MARK = /(?<=\d) ?([CD])$/i;
 const WHOLE_NUMBER = /^-?\d+$/;
+/** How a spreadsheet saves a number that it shows rounded, such as "1,23E+04". */
+const EXPONENT = /^-?\d+([.,]\d+)?E[-+]?\d+$/i;
 /** As in `amountSchema`. */
 const MAX_INTEGER_DIGITS = 10;
 
@@ -73,6 +75,7 @@ export class NumberReader {
   private plainDecimal(text: string): string | Fault | null {
     const number = undress(text);
     if (WHOLE_NUMBER.test(number)) return number;
+    if (EXPONENT.test(number)) return Fault.quoting('row_number_exponent', text);
     if (this.format === null) {
       const isNumber = Object.values(SHAPES).some((shape) => shape.test(number));
       return isNumber ? Fault.quoting('row_number_ambiguous', text) : null;

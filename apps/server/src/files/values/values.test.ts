@@ -30,10 +30,17 @@ describe('amounts', () => {
     expect((await readColumn('total', [written])).totals).toEqual([centavos]);
   });
 
-  test.each(['12,5,0', '1 2', '#VALUE!', '10%', '€ 10,00', '10,00 D', '1.23.456', '99999999999', '1,2E+3', '--5'])(
+  test.each(['12,5,0', '1 2', '#VALUE!', '10%', '€ 10,00', '10,00 D', '1.23.456', '99999999999', '--5'])(
     '%s is refused',
     async (written) => {
       expect((await readColumn('total', [written])).faults).toEqual([[2, 'row_amount_invalid']]);
+    },
+  );
+
+  test.each(['1,2E+3', '1.25e3', '-5E-2', 'R$ 1,23E+04'])(
+    '%s is refused as rounded by a spreadsheet',
+    async (written) => {
+      expect((await readColumn('total', [written])).faults).toEqual([[2, 'row_number_exponent']]);
     },
   );
 

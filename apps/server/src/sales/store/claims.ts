@@ -50,15 +50,23 @@ export function countedClaims(claims: StoredClaim[]): StoredClaim[] {
  * with its time to the minute: `Twins` compares the seconds.
  */
 export function identityOf(dayKey: number, sale: IncomingSale): string {
+  if (sale.externalId !== null) return identityOfNumber(dayKey, numberOf(sale), totalOf(sale) < 0);
   const terminal = codeKeyOf(sale.terminal ?? '');
-  if (sale.externalId !== null) {
-    return `${dayKey}:${totalOf(sale) < 0 ? '-' : ''}${terminal.length}:${terminal}${codeKeyOf(sale.externalId)}`;
-  }
   const parts = sale.parts.map((part) => [foldText(part.segment ?? ''), part.paymentMethod, part.amount]);
   const items = sale.items.map((item) => [codeKeyOf(item.sku), item.quantity, item.revenue]);
   const minute = sale.secondOfDay === null ? null : Math.floor(sale.secondOfDay / 60);
   const content = JSON.stringify([terminal, minute, sale.channel, parts, items]);
   return `${dayKey}:#${hash('sha256', content, 'base64url').slice(0, 16)}`;
+}
+
+/** A sale's terminal and id, as its identity holds them. */
+export function numberOf({ terminal, externalId }: Pick<IncomingSale, 'terminal' | 'externalId'>): string {
+  const terminalKey = codeKeyOf(terminal ?? '');
+  return `${terminalKey.length}:${terminalKey}${codeKeyOf(externalId ?? '')}`;
+}
+
+export function identityOfNumber(dayKey: number, number: string, isRefund: boolean): string {
+  return `${dayKey}:${isRefund ? '-' : ''}${number}`;
 }
 
 export type ClaimFilter = (where: ExpressionBuilder<Tables, 'sales'>) => Expression<SqlBool>;

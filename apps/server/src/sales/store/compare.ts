@@ -20,6 +20,8 @@ import { Twins } from './twins';
 export interface Offer<Sale extends IncomingSale> {
   source: string;
   sales: Sale[];
+  /** Set for cancellations that follow from an earlier supplier's, so that they go when that one is undone. */
+  supplier?: number;
 }
 
 export type Outcome =
@@ -84,8 +86,8 @@ export async function loadComparison<Sale extends IncomingSale>(
 }
 
 interface Claim extends Pick<SaleRow, 'turn' | 'cancels' | 'total'> {
-  /** Whether it is from the supplier that makes the offers. */
-  own: boolean;
+  /** Undefined for the batch that makes the offers, which has no key yet. */
+  supplier: number | undefined;
   stored?: StoredClaim;
 }
 
@@ -110,9 +112,7 @@ class Judge<Sale extends IncomingSale> {
       const { identity, copy, turn, cancels, total } = claim;
       const copies = entryOf(this.known, identity, () => []);
       if (copies.at(-1)?.copy !== copy) copies.push({ copy, second: claim.second, claims: [] });
-      copies
-        .at(-1)
-        ?.claims.push({ turn, cancels, total, own: isFeed && claim.supplier === FEED_SUPPLIER, stored: claim });
+      copies.at(-1)?.claims.push({ turn, cancels, total, supplier: claim.supplier, stored: claim });
     }
   }
 
@@ -165,9 +165,10 @@ class Judge<Sale extends IncomingSale> {
 
   private claim({ copy, claims }: KnownSale, verdict: Verdict<Sale>): void {
     const cancels = verdict.sale.cancelled ? 1 : 0;
-    if (claims.some((claim) => claim.own && claim.cancels === cancels)) return;
+    const supplier = this.isFeed ? FEED_SUPPLIER : verdict.offer.supplier;
+    if (claims.some((claim) => claim.supplier === supplier && claim.cancels === cancels)) return;
     const turn = (claims.at(-1)?.turn ?? -1) + 1;
-    claims.push({ turn, cancels, total: verdict.total, own: true });
+    claims.push({ turn, cancels, total: verdict.total, supplier });
     verdict.place = { copy, turn };
   }
 

@@ -40,9 +40,9 @@ export async function storeSales<Sale extends IncomingSale>(
     : new Map([[FEED_SOURCE, FEED_SUPPLIER]]);
 
   const rows: SaleRow[] = [];
-  for (const { sale, offer, day, identity, outcome, place, cancelled } of claiming) {
+  for (const { sale, offer, day, identity, total, outcome, place, cancelled } of claiming) {
     if (!place) continue;
-    const facts = sale.cancelled ? CANCELLATION : toFacts(sale);
+    const facts = sale.cancelled ? { ...CANCELLATION, total } : toFacts(sale);
     if (outcome === 'added') day.count(offer.source, facts, 1);
     if (cancelled) day.count(cancelled.source, factsOf(cancelled), -1);
     day.claims++;
@@ -51,7 +51,7 @@ export async function storeSales<Sale extends IncomingSale>(
       identity,
       copy: place.copy,
       turn: place.turn,
-      supplier: knownEntry(suppliers, offer.source),
+      supplier: offer.supplier ?? knownEntry(suppliers, offer.source),
       cancels: sale.cancelled ? 1 : 0,
       terminal: facts.terminal,
       second: facts.second,
@@ -95,8 +95,10 @@ async function registerSuppliers(
   batchId: string,
   verdicts: AnyVerdict[],
 ): Promise<Map<string, number>> {
+  await extendSuppliers(writing, networkId, verdicts);
+  const own = verdicts.filter(({ offer }) => offer.supplier === undefined);
   const firstKey = await nextKey(writing.tx, 'sales_suppliers', networkId);
-  const rows = [...groupBy(verdicts, ({ offer }) => offer.source)].map(([source, ofSource], index) => ({
+  const rows = [...groupBy(own, ({ offer }) => offer.source)].map(([source, ofSource], index) => ({
     network_id: networkId,
     key: firstKey + index,
     batch_id: batchId,
@@ -105,4 +107,28 @@ async function registerSuppliers(
   }));
   await writing.insertMany('sales_suppliers', rows);
   return new Map(rows.map(({ source, key }) => [source, key]));
+}
+
+/** An undo finds a supplier's claims by its days, so a claim left in an earlier supplier's name adds its day there. */
+async function extendSuppliers({ tx }: Writing, networkId: string, verdicts: AnyVerdict[]): Promise<void> {
+  const inherited = groupBy(
+    verdicts.filter(({ offer }) => offer.supplier !== undefined),
+    ({ offer }) => offer.supplier ?? FEED_SUPPLIER,
+  );
+  for (const [key, ofSupplier] of inherited) {
+    if (key === FEED_SUPPLIER) continue;
+    const stored = await tx
+      .selectFrom('sales_suppliers')
+      .select('day_keys')
+      .where('network_id', '=', networkId)
+      .where('key', '=', key)
+      .executeTakeFirstOrThrow();
+    const dayKeys = new Set([...(JSON.parse(stored.day_keys) as number[]), ...ofSupplier.map(({ day }) => day.key)]);
+    await tx
+      .updateTable('sales_suppliers')
+      .set({ day_keys: JSON.stringify([...dayKeys]) })
+      .where('network_id', '=', networkId)
+      .where('key', '=', key)
+      .execute();
+  }
 }
