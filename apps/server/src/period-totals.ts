@@ -5,7 +5,7 @@ import { daysOf, monthOf, type DateRange, type LocalDate } from '@ffm/models';
 /** A day as YYYY-MM-DD, or a month as YYYY-MM. */
 export type Period = string;
 
-function monthPeriodOf(date: LocalDate): Period {
+export function monthPeriodOf(date: LocalDate): Period {
   return date.slice(0, 7);
 }
 

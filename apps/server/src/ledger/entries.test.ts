@@ -146,18 +146,13 @@ test('after random additions, edits and deletions, every total equals the entrie
   expect(await verifyLedgerTotals(server.services.db)).toEqual([]);
 }, 60_000);
 
-const spoilTotal = defineWrite('test.spoilLedgerTotal', async ({ tx }, { accountId }: { accountId: string }) => {
-  await tx
-    .updateTable('ledger_totals')
-    .set({ amount: 1 })
-    .where('account_id', '=', accountId)
-    .where('period', '=', '2026-03')
-    .execute();
+const loseTotal = defineWrite('test.loseLedgerTotal', async ({ tx }, { companyId }: { companyId: string }) => {
+  await tx.deleteFrom('ledger_sheets').where('company_id', '=', companyId).where('period', '=', '2026-03').execute();
 });
 
 test('verifying finds a total that differs from its entries', async () => {
   const { admin, entry } = await createLedger(server.url);
-  const { accountId } = await admin.post('/transactions', entry());
-  await server.services.run(spoilTotal, { accountId });
-  expect(await verifyLedgerTotals(server.services.db)).toEqual([expect.stringMatching(`${accountId}.* 2026-03$`)]);
+  const { companyId } = await admin.post('/transactions', entry());
+  await server.services.run(loseTotal, { companyId });
+  expect(await verifyLedgerTotals(server.services.db)).toEqual([expect.stringMatching(`${companyId}.* 2026-03$`)]);
 });

@@ -85,12 +85,8 @@ function readEntries(db: Db, filter: Filter, query: TransactionQuery): Promise<E
 
 export async function listTransactions(db: Db, filter: Filter, query: TransactionQuery): Promise<TransactionPage> {
   const chart = await readChart(db, filter);
-  const accounts = query.accountId ? [orNotFound(chart.find(({ id }) => id === query.accountId))] : chart;
-  const totals = await readAccountTotals(
-    db,
-    filter,
-    accounts.map(({ id }) => id),
-  );
+  const chosen = query.accountId && orNotFound(chart.find(({ id }) => id === query.accountId));
+  const totals = (await readAccountTotals(db, filter)).filter(({ accountId }) => !chosen || accountId === chosen.id);
   function sumOf(direction: Direction, measure: 'amount' | 'entries'): number {
     if (query.direction && query.direction !== direction) return 0;
     return totals.reduce((sum, account) => sum + account[direction][measure], 0);

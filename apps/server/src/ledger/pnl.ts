@@ -27,11 +27,7 @@ function categoriesOf(lines: Line[]): PnlCategory[] {
 
 export async function readPnl(db: Db, filter: Filter): Promise<Pnl> {
   const chart = await readChart(db, filter);
-  const totals = await readAccountTotals(
-    db,
-    filter,
-    chart.map(({ id }) => id),
-  );
+  const totals = await readAccountTotals(db, filter);
   const nets = new Map(totals.map(({ accountId, credit, debit }) => [accountId, credit.amount - debit.amount]));
   const lines = chart.flatMap((account) => {
     const net = nets.get(account.id);

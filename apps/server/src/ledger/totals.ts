@@ -1,34 +1,96 @@
-import type { Centavos, Direction } from '@ffm/models';
+import { groupBy, monthOf, type Centavos, type DateRange, type Direction } from '@ffm/models';
+import { joinedBytes } from '../database/joined-values';
 import type { Db, Tables } from '../database/schema';
 import type { Filter } from '../http/scope';
-import { PeriodTotals, periodsOf } from '../period-totals';
+import { monthPeriodOf, periodsOf, type Period } from '../period-totals';
+import { distinct, entryOf, knownEntry } from '../sales/maps';
+import { packedCells, Sheet } from '../sales/rollups/sheet';
 import type { Writing } from '../workers/tasks';
 
-export type EntryRow = Tables['ledger_entries'];
-type TotalsKey = Pick<EntryRow, 'network_id' | 'account_id' | 'direction' | 'company_id'>;
-type Totals = PeriodTotals<TotalsKey, 'amount' | 'entries'>;
+// A company has a sheet for each day and each month with entries, with a row per account.
 
-function totalsOf(added: EntryRow[], removed: EntryRow[] = []): Totals {
-  const totals: Totals = new PeriodTotals(['account_id', 'direction', 'company_id'], ['amount', 'entries']);
-  function count({ network_id, account_id, direction, company_id, date, amount }: EntryRow, sign: 1 | -1): void {
-    totals.add({ network_id, account_id, direction, company_id }, date, { amount, entries: 1 }, sign);
+export type EntryRow = Tables['ledger_entries'];
+
+const COLUMNS = { credit: { amount: 0, entries: 1 }, debit: { amount: 2, entries: 3 } } as const;
+const WIDTH = 4;
+
+/** By the account's id. An account gets its key with its first entry. */
+type AccountKeys = Map<string, number>;
+
+async function readAccountKeys(db: Db, networkId: string): Promise<AccountKeys> {
+  const accounts = await db
+    .selectFrom('ledger_accounts')
+    .select(['id', 'sheet_key'])
+    .where('network_id', '=', networkId)
+    .execute();
+  return new Map(accounts.flatMap(({ id, sheet_key }) => (sheet_key === null ? [] : [[id, sheet_key]])));
+}
+
+/** A deleted account had no entries, so no sheet holds its key and another may take it. */
+async function giveAccountKeys(tx: Db, networkId: string, accountIds: string[]): Promise<AccountKeys> {
+  const keys = await readAccountKeys(tx, networkId);
+  for (const id of accountIds.filter((accountId) => !keys.has(accountId))) {
+    const key = Math.max(0, ...keys.values()) + 1;
+    await tx.updateTable('ledger_accounts').set({ sheet_key: key }).where('id', '=', id).execute();
+    keys.set(id, key);
+  }
+  return keys;
+}
+
+/** What the entries of one company add to each of its sheets. */
+function sheetsOf(keys: AccountKeys, added: EntryRow[], removed: EntryRow[] = []): Map<Period, Sheet> {
+  const sheets = new Map<Period, Sheet>();
+  function count({ account_id, direction, date, amount }: EntryRow, sign: 1 | -1): void {
+    const key = knownEntry(keys, account_id);
+    for (const period of [date, monthPeriodOf(date)]) {
+      const sheet = entryOf(sheets, period, () => new Sheet(WIDTH));
+      sheet.add(key, COLUMNS[direction].amount, sign * amount);
+      sheet.add(key, COLUMNS[direction].entries, sign);
+    }
   }
   for (const entry of added) count(entry, 1);
   for (const entry of removed) count(entry, -1);
-  return totals;
+  return sheets;
+}
+
+async function addToStored(
+  { tx, insertMany }: Writing,
+  owner: { network_id: string; company_id: string },
+  changes: Map<Period, Sheet>,
+): Promise<void> {
+  const stored = await tx
+    .deleteFrom('ledger_sheets')
+    .where('company_id', '=', owner.company_id)
+    .where('period', 'in', [...changes.keys()])
+    .returning(['period', 'cells'])
+    .execute();
+  for (const { period, cells } of stored) knownEntry(changes, period).addPacked(packedCells(cells));
+  const rows = [...changes].map(([period, sheet]) => ({ ...owner, period, cells: sheet.pack() }));
+  await insertMany(
+    'ledger_sheets',
+    rows.filter(({ cells }) => cells.length > 0),
+  );
 }
 
 /** The one place where entries come and go, so that the totals always follow. An edit is a removal and an addition. */
 export async function changeEntries(
-  { tx, insertMany, publish }: Writing,
+  writing: Writing,
   networkId: string,
   { add = [], remove = [] }: { add?: EntryRow[]; remove?: EntryRow[] },
 ): Promise<void> {
-  const changes = totalsOf(add, remove).rows();
-  await insertMany('ledger_totals', changes, {
-    key: ['account_id', 'period', 'direction', 'company_id'],
-    add: ['amount', 'entries'],
-  });
+  const { tx, insertMany, publish } = writing;
+  const keys = await giveAccountKeys(
+    tx,
+    networkId,
+    distinct(add, (entry) => entry.account_id),
+  );
+  const added = groupBy(add, (entry) => entry.company_id);
+  const removed = groupBy(remove, (entry) => entry.company_id);
+  const companyIds = [...new Set([...added.keys(), ...removed.keys()])];
+  for (const id of companyIds) {
+    const changes = sheetsOf(keys, added.get(id) ?? [], removed.get(id));
+    await addToStored(writing, { network_id: networkId, company_id: id }, changes);
+  }
   if (remove.length > 0) {
     await tx
       .deleteFrom('ledger_entries')
@@ -39,51 +101,76 @@ export async function changeEntries(
         remove.map(({ id }) => id),
       )
       .execute();
-    await tx
-      .deleteFrom('ledger_totals')
-      .where('account_id', 'in', [...new Set(changes.map((row) => row.account_id))])
-      .where('period', 'in', [...new Set(changes.map((row) => row.period))])
-      .where('entries', '=', 0)
-      .execute();
   }
   await insertMany('ledger_entries', add);
-  const companyIds = [...new Set([...add, ...remove].map((entry) => entry.company_id))];
   if (companyIds.length > 0) publish({ type: 'changed', networkId, topics: ['ledger'], companyIds });
 }
 
 export type AccountTotals = { accountId: string } & Record<Direction, { amount: Centavos; entries: number }>;
 
 /** Answers the accounts that have entries within the filter. The P&L and the list of entries both add these up. */
-export async function readAccountTotals(db: Db, filter: Filter, accountIds: string[]): Promise<AccountTotals[]> {
-  const rows = await db
-    .selectFrom('ledger_totals')
-    .select(({ fn }) => [
-      'account_id',
-      fn.sum<number>('amount').as('amount'),
-      fn.sum<number>('entries').as('entries'),
-      fn.sum<number | null>('amount').filterWhere('direction', '=', 'credit').as('credits'),
-      fn.sum<number | null>('entries').filterWhere('direction', '=', 'credit').as('credit_entries'),
-    ])
-    .where('account_id', 'in', accountIds)
-    .where('period', 'in', periodsOf(filter))
+export async function readAccountTotals(db: Db, filter: Filter): Promise<AccountTotals[]> {
+  const joined = await db
+    .selectFrom('ledger_sheets')
+    .select(joinedBytes(db, 'cells').as('cells'))
     .where('company_id', 'in', filter.companyIds)
-    .groupBy('account_id')
-    .execute();
-  return rows.map((row) => {
-    const credit = { amount: row.credits ?? 0, entries: row.credit_entries ?? 0 };
-    const debit = { amount: row.amount - credit.amount, entries: row.entries - credit.entries };
-    return { accountId: row.account_id, credit, debit };
+    .where('period', 'in', periodsOf(filter))
+    .executeTakeFirstOrThrow();
+  if (!joined.cells) return [];
+  const rows = new Map(new Sheet(WIDTH).addPacked(packedCells(joined.cells)).rows());
+  return [...(await readAccountKeys(db, filter.networkId))].flatMap(([accountId, key]) => {
+    const cells = rows.get(key);
+    if (!cells) return [];
+    const totalsOf = (direction: Direction): AccountTotals[Direction] => ({
+      amount: cells[COLUMNS[direction].amount] ?? 0,
+      entries: cells[COLUMNS[direction].entries] ?? 0,
+    });
+    return { accountId, credit: totalsOf('credit'), debit: totalsOf('debit') };
   });
 }
 
-/** Recomputes the totals from the entries, an account at a time, and describes each difference. */
-export async function verifyLedgerTotals(db: Db): Promise<string[]> {
+async function faultsInMonth(db: Db, networkId: string, companyIds: string[], month: DateRange): Promise<string[]> {
+  const keys = await readAccountKeys(db, networkId);
+  const entries = await db
+    .selectFrom('ledger_entries')
+    .selectAll()
+    .where('network_id', '=', networkId)
+    .where((is) => is.between('date', month.from, month.to))
+    .execute();
+  const byCompany = groupBy(entries, (entry) => entry.company_id);
   const faults: string[] = [];
-  for (const { id } of await db.selectFrom('ledger_accounts').select('id').execute()) {
-    const entries = await db.selectFrom('ledger_entries').selectAll().where('account_id', '=', id).execute();
-    const stored = await db.selectFrom('ledger_totals').selectAll().where('account_id', '=', id).execute();
-    for (const period of totalsOf(entries).periodsDifferingFrom(stored)) {
-      faults.push(`The ledger totals of account ${id} differ from its entries in ${period}`);
+  for (const id of companyIds) {
+    const differences = sheetsOf(keys, byCompany.get(id) ?? []);
+    const stored = await db
+      .selectFrom('ledger_sheets')
+      .selectAll()
+      .where('company_id', '=', id)
+      .where((is) => is.between('period', monthPeriodOf(month.from), month.to))
+      .execute();
+    for (const { period, cells } of stored) {
+      entryOf(differences, period, () => new Sheet(WIDTH)).addPacked(packedCells(cells), -1);
+    }
+    for (const [period, sheet] of differences) {
+      if (sheet.rows().length > 0)
+        faults.push(`The ledger totals of company ${id} differ from its entries in ${period}`);
+    }
+  }
+  return faults;
+}
+
+/** Recomputes the totals from the entries, a network's month at a time, and describes each difference. */
+export async function verifyLedgerTotals(db: Db): Promise<string[]> {
+  const periods = await db
+    .selectFrom('ledger_sheets')
+    .select(['network_id', 'period'])
+    .union(db.selectFrom('ledger_entries').select(['network_id', 'date as period']))
+    .execute();
+  const faults: string[] = [];
+  for (const [networkId, ofNetwork] of groupBy(periods, (row) => row.network_id)) {
+    const companies = await db.selectFrom('companies').select('id').where('network_id', '=', networkId).execute();
+    const companyIds = companies.map(({ id }) => id);
+    for (const month of distinct(ofNetwork, ({ period }) => monthPeriodOf(period))) {
+      faults.push(...(await faultsInMonth(db, networkId, companyIds, monthOf(`${month}-01`))));
     }
   }
   return faults;

@@ -12,6 +12,7 @@ test.each([
   ['a lost sale', (tx) => tx.deleteFrom('sales').where('second', '=', 43_200), /summary of 2025-03-10/],
   ['a lost day', (tx) => tx.deleteFrom('sales_days'), /belong to no day/],
   ['a lost month', (tx) => tx.deleteFrom('sales_rollups').where('period', '=', 20250300), /days rollup of 20250300/],
+  ['a lost year', (tx) => tx.deleteFrom('sales_rollups').where('period', '=', 20250000), /days rollup of 20250000/],
   ['a lost running total', (tx) => tx.deleteFrom('sales_rollups').where('period', '=', 20250311), /rollup of 20250311/],
 ])('finds %s', async (_, damage, finding) => {
   const { admin } = await createNetwork(server.url);

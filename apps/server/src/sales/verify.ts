@@ -1,7 +1,7 @@
 import { groupBy } from '@ffm/models';
 import type { Db } from '../database/schema';
-import { DaySheets, monthPeriod, periodOf, SHEET_KINDS, type Period } from './rollups/layout';
-import { loadRollups, rowsAfter } from './rollups/update';
+import { DaySheets, monthPeriod, periodOf, SHEET_KINDS, yearPeriod, type Period } from './rollups/layout';
+import { loadRollups, rowsAfter, yearRowAfter } from './rollups/update';
 import { countedClaims, factsOf, loadClaims, onDay } from './store/claims';
 import { SalesDay, type DayRow } from './store/days';
 
@@ -25,8 +25,10 @@ export async function findRollupMismatches(db: Db): Promise<string[]> {
       .distinct()
       .where('company_id', '=', companyId)
       .execute();
-    for (const month of new Set([...daysByMonth.keys(), ...stored.map(({ period }) => monthPeriod(period))])) {
-      for (const what of await faultsInMonth(db, companyId, month, daysByMonth.get(month) ?? [])) {
+    const periods = new Set([...daysByMonth.keys(), ...stored.map(({ period }) => monthPeriod(period))]);
+    for (const [year, ofYear] of groupBy([...periods], yearPeriod)) {
+      const months = ofYear.filter((period) => period !== year);
+      for (const what of await faultsInYear(db, companyId, year, months, daysByMonth)) {
         mismatches.push(`Company ${companyId}: ${what} differs from its sales`);
       }
     }
@@ -42,18 +44,36 @@ async function recount(db: Db, { company_id, date, network_id, key }: DayRow): P
   return day;
 }
 
-async function faultsInMonth(db: Db, companyId: string, month: Period, storedDays: DayRow[]): Promise<string[]> {
+async function faultsInYear(
+  db: Db,
+  companyId: string,
+  year: Period,
+  months: Period[],
+  daysByMonth: Map<Period, DayRow[]>,
+): Promise<string[]> {
   const faults: string[] = [];
   const changes: DaySheets[] = [];
-  for (const stored of storedDays) {
-    const day = await recount(db, stored);
-    const row = day.toRow();
-    if (DAY_FIGURES.some((figure) => row[figure] !== stored[figure])) faults.push(`the summary of ${stored.date}`);
-    if (day.change) changes.push(day.change);
+  for (const month of months) {
+    const ofMonth: DaySheets[] = [];
+    for (const stored of daysByMonth.get(month) ?? []) {
+      const day = await recount(db, stored);
+      const row = day.toRow();
+      if (DAY_FIGURES.some((figure) => row[figure] !== stored[figure])) faults.push(`the summary of ${stored.date}`);
+      if (day.change) ofMonth.push(day.change);
+    }
+    faults.push(...(await faultsInMonth(db, companyId, month, ofMonth)));
+    changes.push(...ofMonth);
   }
-  // An empty change after the last day there can be makes a running total for every day.
-  changes.push(new DaySheets(companyId, month + DAYS_OF_MONTH.length));
+  const [stored] = await loadRollups(db, [companyId], [year]);
+  const { cells } = yearRowAfter(companyId, year, changes, []);
+  if (Buffer.compare(cells, stored?.cells ?? Buffer.alloc(0)) !== 0) faults.push(`the days rollup of ${year}`);
+  return faults;
+}
 
+async function faultsInMonth(db: Db, companyId: string, month: Period, days: DaySheets[]): Promise<string[]> {
+  const faults: string[] = [];
+  // An empty change after the last day there can be makes a running total for every day.
+  const changes = [...days, new DaySheets(companyId, month + DAYS_OF_MONTH.length)];
   const stored = await loadRollups(
     db,
     [companyId],

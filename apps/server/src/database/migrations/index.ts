@@ -7,6 +7,8 @@ import { createAlertTables } from './0005-alerts';
 import { createLedgerTables } from './0006-ledger';
 import { createDeliveryTables } from './0007-delivery';
 import { createFileLayoutTables } from './0008-file-layouts';
+import { addYearSheets } from './0009-sales-years';
+import { packLedgerTotals } from './0010-ledger-sheets';
 
 /** Applied in the order of their names. A released one never changes. */
 export const schemaChanges: Record<string, SchemaChange> = {
@@ -18,4 +20,6 @@ export const schemaChanges: Record<string, SchemaChange> = {
   '0006-ledger': createLedgerTables,
   '0007-delivery': createDeliveryTables,
   '0008-file-layouts': createFileLayoutTables,
+  '0009-sales-years': addYearSheets,
+  '0010-ledger-sheets': packLedgerTotals,
 };

@@ -13,6 +13,8 @@ export interface LedgerTables {
     name: string;
     sign: AccountSign;
     archived: Flag;
+    /** Stands for the account in `ledger_sheets`. */
+    sheet_key: number | null;
   };
   ledger_entries: {
     network_id: string;
@@ -33,13 +35,6 @@ export interface LedgerTables {
   };
   /** A later batch that also supplied an entry, and can inherit it when the entry's own batch is undone. */
   ledger_claims: { network_id: string; entry_id: string; batch_id: string; source: string };
-  ledger_totals: {
-    account_id: string;
-    period: Period;
-    direction: Direction;
-    company_id: string;
-    amount: Centavos;
-    entries: number;
-    network_id: string;
-  };
+  /** See `ledger/totals.ts`. */
+  ledger_sheets: { company_id: string; period: Period; network_id: string; cells: Uint8Array };
 }

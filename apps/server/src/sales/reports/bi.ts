@@ -2,6 +2,7 @@ import {
   dayCount,
   daysOf,
   divideRounded,
+  monthOf,
   toMoney,
   type AnnualComparison,
   type DailyReport,
@@ -30,7 +31,9 @@ export async function annualComparison(
   yearB: number,
 ): Promise<AnnualComparison> {
   const sales = await DailySales.load(db, scope.companyIds, [yearRange(yearA), yearRange(yearB)]);
-  const [monthsA, monthsB] = [sales.byMonth(yearRange(yearA)), sales.byMonth(yearRange(yearB))];
+  const byMonth = (year: number): Tally[] =>
+    Array.from({ length: 12 }, (_, offset) => sales.sum(monthOf(yearRange(year).from, offset)));
+  const [monthsA, monthsB] = [byMonth(yearA), byMonth(yearB)];
   const months = monthsA.map((a, index) => {
     const b = monthsB[index] ?? emptyTally();
     return { month: index + 1, a: toMoney(a.total), b: toMoney(b.total), delta: deltaOf(a.total, b.total) };
@@ -55,7 +58,7 @@ export async function periodReport(db: Db, filter: Filter): Promise<PeriodReport
 }
 
 export async function dailyReport(db: Db, filter: Filter): Promise<DailyReport> {
-  const tallies = (await DailySales.load(db, filter.companyIds, [filter])).byDay(filter);
+  const tallies = (await DailySales.load(db, filter.companyIds, [], [filter])).byDay(filter);
   const days = daysOf(filter).map((date, index) => {
     const { total, tickets } = tallies[index] ?? emptyTally();
     return { date, total: toMoney(total), tickets };

@@ -1,16 +1,46 @@
-import { addDays, dayCount, monthOf, toMoney, type Centavos, type DateRange, type SalesChart } from '@ffm/models';
-import { sumOf } from '../exact';
-import type { DailySales, Tally } from '../rollups/daily-sales';
+import {
+  addDays,
+  dayCount,
+  daysOf,
+  monthOf,
+  toMoney,
+  type Centavos,
+  type DateRange,
+  type SalesChart,
+} from '@ffm/models';
+import type { DailySales } from '../rollups/daily-sales';
 import { HOURS_IN_DAY, NO_TIME_SLOT } from '../rollups/layout';
-import type { Clock } from './baseline';
+import { earlierOf, type Clock } from './baseline';
 import type { Side } from './side';
 
 const MAX_DAILY_POINTS = 92;
 
-export function chartOf(sales: DailySales, current: Side, baseline: Side, now: Clock): SalesChart {
-  return current.range.from === current.range.to
-    ? hourlyChart(current, baseline, now)
-    : calendarChart(sales, current.range, baseline.range, now);
+/** The days of a monthly point, and as many days as far into the baseline. */
+type MonthSpan = [days: DateRange, ofBaseline: DateRange];
+
+/** A range that is drawn by month has a baseline of its own length. One that is not has no spans. */
+export function monthSpansOf(range: DateRange, baseline: DateRange): MonthSpan[] {
+  if (dayCount(range) <= MAX_DAILY_POINTS) return [];
+  const shift = dayCount({ from: range.from, to: baseline.from }) - 1;
+  const spans: MonthSpan[] = [];
+  for (let from = range.from; from <= range.to;) {
+    const to = earlierOf(monthOf(from).to, range.to);
+    spans.push([
+      { from, to },
+      { from: addDays(from, shift), to: addDays(to, shift) },
+    ]);
+    from = addDays(to, 1);
+  }
+  return spans;
+}
+
+/** `sales` holds the spans or, where there are none, both sides day by day. */
+export function chartOf(sales: DailySales, current: Side, baseline: Side, spans: MonthSpan[], now: Clock): SalesChart {
+  if (current.range.from === current.range.to) return hourlyChart(current, baseline, now);
+  const noTime = { total: toMoney(0), baselineTotal: toMoney(0) };
+  return spans.length > 0
+    ? { grain: 'month', points: monthlyPoints(sales, spans, now), noTime }
+    : { grain: 'day', points: dailyPoints(sales, current.range, baseline.range, now), noTime };
 }
 
 /** A till whose clock is ahead has sales in the future, and those are still drawn. */
@@ -35,24 +65,27 @@ function hourlyChart(current: Side, baseline: Side, now: Clock): SalesChart {
   return { grain: 'hour', points, noTime };
 }
 
-/** Each point's baseline is the same number of days, as far into the baseline's range. */
-function calendarChart(sales: DailySales, range: DateRange, baseline: DateRange, now: Clock): SalesChart {
-  const [days, baselineDays] = [sales.byDay(range), sales.byDay(baseline)];
-  const grain = days.length > MAX_DAILY_POINTS ? 'month' : 'day';
-  const points: SalesChart['points'] = [];
-  for (let start = 0; start < days.length;) {
-    const date = addDays(range.from, start);
-    const end = start + (grain === 'day' ? 1 : dayCount({ from: date, to: monthOf(date).to }));
-    const totalIn = (tallies: Tally[]): Centavos => sumOf(tallies.slice(start, end), ({ total }) => total);
-    const hasBaseline = start < baselineDays.length;
-    points.push({
+/** A shorter month leaves the last days with no baseline. */
+function dailyPoints(sales: DailySales, range: DateRange, baseline: DateRange, now: Clock): SalesChart['points'] {
+  const [days, baselineDays, baselineDates] = [sales.byDay(range), sales.byDay(baseline), daysOf(baseline)];
+  return daysOf(range).map((date, index) => {
+    const ofBaseline = baselineDays[index];
+    return {
       date,
       hour: null,
-      total: totalSoFar(totalIn(days), date <= now.date),
-      baselineDate: hasBaseline ? addDays(baseline.from, start) : null,
-      baselineTotal: hasBaseline ? toMoney(totalIn(baselineDays)) : null,
-    });
-    start = end;
-  }
-  return { grain, points, noTime: { total: toMoney(0), baselineTotal: toMoney(0) } };
+      total: totalSoFar(days[index]?.total ?? 0, date <= now.date),
+      baselineDate: baselineDates[index] ?? null,
+      baselineTotal: ofBaseline ? toMoney(ofBaseline.total) : null,
+    };
+  });
+}
+
+function monthlyPoints(sales: DailySales, spans: MonthSpan[], now: Clock): SalesChart['points'] {
+  return spans.map(([days, ofBaseline]) => ({
+    date: days.from,
+    hour: null,
+    total: totalSoFar(sales.sum(days).total, days.from <= now.date),
+    baselineDate: ofBaseline.from,
+    baselineTotal: toMoney(sales.sum(ofBaseline).total),
+  }));
 }

@@ -4,11 +4,11 @@ import type { Filter } from '../../http/scope';
 import { localTimeOf, type Timestamp } from '../../local-time';
 import { DailySales, emptyTally, type Tally } from '../rollups/daily-sales';
 import { SECONDS_IN_HOUR } from '../rollups/layout';
-import { baselineOf, counterpartOf, cutOf, earlierOf } from './baseline';
-import { chartOf } from './chart';
+import { baselineOf, counterpartOf, cutOf, earlierOf, type Cut } from './baseline';
+import { chartOf, monthSpansOf } from './chart';
 import { loadCompanies, type ReportedCompany } from './companies';
 import { addTallies, averageTicketOf, deltaOf, figuresOf, highestFirst, shareOf } from './figures';
-import { loadSide } from './side';
+import { loadSide, wholeDaysOf } from './side';
 import { targetProgress, targetRanges } from './targets';
 import { hasAnySale, unitsOf } from './units';
 
@@ -25,12 +25,21 @@ export async function dashboardReport(db: Db, filter: Filter, at: Timestamp, pre
   const now = { date, hour: Math.floor(secondOfDay / SECONDS_IN_HOUR) };
   const baseline = baselineOf(filter, preset);
   const ofTargets = targetRanges(earlierOf(filter.to, now.date));
-  const sales = await DailySales.load(db, filter.companyIds, [filter, baseline, ofTargets.month]);
+  const spans = monthSpansOf(filter, baseline);
+  const onBaseline = (cut: Cut): Cut => cut && { ...cut, date: counterpartOf(cut.date, filter, baseline) };
+  // The sales decide whether the cut is by the hour, but its whole days are the same either way.
+  const cutByDay = cutOf(filter, baseline, now, () => true);
+  const compared = [wholeDaysOf(filter, cutByDay), wholeDaysOf(baseline, onBaseline(cutByDay))];
+  const sales = await DailySales.load(
+    db,
+    filter.companyIds,
+    [filter, baseline, ...compared, ...spans.flat(), ...Object.values(ofTargets)],
+    spans.length > 0 ? [] : [filter, baseline],
+  );
 
   const cut = cutOf(filter, baseline, now, () => [filter, baseline].some((range) => sales.sumOf('untimed', range) > 0));
-  const baselineCut = cut && { ...cut, date: counterpartOf(cut.date, filter, baseline) };
   const currentSide = await loadSide(db, filter, sales, filter, cut);
-  const baselineSide = await loadSide(db, filter, sales, baseline, baselineCut);
+  const baselineSide = await loadSide(db, filter, sales, baseline, onBaseline(cut));
 
   const companies = await loadCompanies(db, filter);
   const inRange = sales.byCompany(filter);
@@ -59,7 +68,7 @@ export async function dashboardReport(db: Db, filter: Filter, at: Timestamp, pre
       tickets: changeOf(previous.tickets, current.tickets),
       averageTicket: changeOf(averageTicketOf(previous), averageTicketOf(current)),
     },
-    chart: chartOf(sales, currentSide, baselineSide, now),
+    chart: chartOf(sales, currentSide, baselineSide, spans, now),
     types: typeCards(
       entries.filter((entry) => entry.company.active || entry.hasReported || entry.previous.total !== 0),
       whole,

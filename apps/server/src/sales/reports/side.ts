@@ -42,6 +42,12 @@ export interface Side {
   hours?: DayHours;
 }
 
+/** The days of the range that the cut leaves whole. */
+export function wholeDaysOf({ from, to }: DateRange, cut: Cut): DateRange {
+  if (!cut) return { from, to };
+  return { from, to: cut.hour === null ? cut.date : addDays(cut.date, -1) };
+}
+
 /** `cut` is given as a day of this side's own range. */
 export async function loadSide(
   db: Db,
@@ -50,12 +56,12 @@ export async function loadSide(
   range: DateRange,
   cut: Cut,
 ): Promise<Side> {
+  const compared = sales.byCompany(wholeDaysOf(range, cut));
   if (!cut || cut.hour === null) {
     const hours = range.from === range.to ? await DayHours.load(db, scope, range.from) : undefined;
-    return { range, hours, compared: sales.byCompany({ from: range.from, to: cut?.date ?? range.to }) };
+    return { range, hours, compared };
   }
   const hours = await DayHours.load(db, scope, cut.date);
-  const compared = sales.byCompany({ from: range.from, to: addDays(cut.date, -1) });
   for (const [companyId, onLastDay] of hours.byCompanyBefore(cut.hour)) {
     const before = compared.get(companyId);
     compared.set(companyId, before ? addTallies([before, onLastDay]) : onLastDay);

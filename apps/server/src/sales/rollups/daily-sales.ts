@@ -2,7 +2,17 @@ import { dayCount, type Centavos, type DateRange } from '@ffm/models';
 import type { Db } from '../../database/schema';
 import { exact } from '../exact';
 import { entryOf, knownEntry } from '../maps';
-import { DAY_COLUMNS, monthPeriods, periodOf, SHEET_WIDTHS, type Period } from './layout';
+import {
+  DAY_COLUMNS,
+  dayOfMonth,
+  daysInMonth,
+  monthPeriod,
+  monthPeriods,
+  periodOf,
+  SHEET_WIDTHS,
+  yearPeriod,
+  type Period,
+} from './layout';
 import { loadSheets, type PackedSheet } from './read';
 import { cellAt } from './sheet';
 
@@ -17,34 +27,70 @@ export function emptyTally(): Tally {
   return { total: 0, tickets: 0 };
 }
 
-/** A row is its day, then its cells. */
+/** A row is its key, then its cells. */
 const ROW_LENGTH = SHEET_WIDTHS.days + 1;
 
-/** The `days` sheets of some companies, read once and then added up in any way within the ranges that were loaded. */
-export class DailySales {
-  private constructor(private readonly months: PackedSheet[]) {}
+/** A run of rows, by their keys, in the `days` sheet of a month or of a year. */
+interface Run {
+  period: Period;
+  first: number;
+  last: number;
+}
 
-  static async load(db: Db, companyIds: string[], ranges: DateRange[]): Promise<DailySales> {
-    const periods = new Set(ranges.flatMap(monthsOf));
-    return new DailySales(await loadSheets(db, companyIds, 'days', [...periods]));
+function runsOfDays(range: DateRange): Run[] {
+  const [from, to] = [periodOf(range.from), periodOf(range.to)];
+  return monthPeriods(from, to).map((period) => ({
+    period,
+    first: period === monthPeriod(from) ? dayOfMonth(from) : 1,
+    last: period === monthPeriod(to) ? dayOfMonth(to) : daysInMonth(period),
+  }));
+}
+
+/** Whole months come from their year's sheet, so a range of any length takes the days of two months at most. */
+function fewestRuns(range: DateRange): Run[] {
+  const runs: Run[] = [];
+  for (const days of runsOfDays(range)) {
+    const year = yearPeriod(days.period);
+    const [key, previous] = [days.period - year, runs.at(-1)];
+    if (days.first > 1 || days.last < daysInMonth(days.period)) runs.push(days);
+    else if (previous?.period === year) previous.last = key;
+    else runs.push({ period: year, first: key, last: key });
+  }
+  return runs;
+}
+
+/** The `days` sheets of some companies, read at once and then added up. Only the loaded ranges can be asked for. */
+export class DailySales {
+  private constructor(private readonly sheets: Map<Period, PackedSheet[]>) {}
+
+  /** Takes the ranges that will be added up whole, and those that are wanted day by day. */
+  static async load(db: Db, companyIds: string[], whole: DateRange[], byDay: DateRange[] = []): Promise<DailySales> {
+    const runs = [...whole.flatMap(fewestRuns), ...byDay.flatMap(runsOfDays)];
+    const sheets = new Map(runs.map(({ period }): [Period, PackedSheet[]] => [period, []]));
+    for (const sheet of await loadSheets(db, companyIds, 'days', [...sheets.keys()])) {
+      knownEntry(sheets, sheet.period).push(sheet);
+    }
+    return new DailySales(sheets);
   }
 
   sum(range: DateRange): Tally {
     const tally = emptyTally();
-    this.visit(range, ({ view }, start, end) => addRows(tally, view, start, end));
+    this.visit(fewestRuns(range), ({ view }, start, end) => addRows(tally, view, start, end));
     return tally;
   }
 
   sumOf(column: DayColumn, range: DateRange): number {
     let sum = 0;
-    this.visit(range, ({ view }, start, end) => (sum = exact(sum + sumOfRows(view, start, end, DAY_COLUMNS[column]))));
+    this.visit(fewestRuns(range), ({ view }, start, end) => {
+      sum = exact(sum + sumOfRows(view, start, end, DAY_COLUMNS[column]));
+    });
     return sum;
   }
 
   /** Holds the companies that have a ticket or a refund in the range. */
   byCompany(range: DateRange): Map<string, Tally> {
     const tallies = new Map<string, Tally>();
-    this.visit(range, ({ companyId, view }, start, end) =>
+    this.visit(fewestRuns(range), ({ companyId, view }, start, end) =>
       addRows(entryOf(tallies, companyId, emptyTally), view, start, end),
     );
     return tallies;
@@ -53,41 +99,36 @@ export class DailySales {
   /** A tally for every day of the range. */
   byDay(range: DateRange): Tally[] {
     const tallies = Array.from({ length: dayCount(range) }, emptyTally);
-    const offsets = new Map(monthsOf(range).map((period) => [period, daysUntil(range, period)]));
-    this.visit(range, ({ period, view }, start, end) => {
-      const offset = knownEntry(offsets, period);
-      for (let row = start; row < end; row += ROW_LENGTH) {
-        const tally = tallies[offset + (cellAt(view, row) | 0)] as Tally;
-        tally.total = exact(tally.total + cellAt(view, row + 1 + DAY_COLUMNS.total));
-        tally.tickets += cellAt(view, row + 1 + DAY_COLUMNS.tickets);
-      }
-    });
+    let daysBefore = 0;
+    for (const run of runsOfDays(range)) {
+      const offset = daysBefore - run.first;
+      this.visit([run], ({ view }, start, end) => {
+        for (let row = start; row < end; row += ROW_LENGTH) {
+          const tally = tallies[offset + (cellAt(view, row) | 0)] as Tally;
+          tally.total = exact(tally.total + cellAt(view, row + 1 + DAY_COLUMNS.total));
+          tally.tickets += cellAt(view, row + 1 + DAY_COLUMNS.tickets);
+        }
+      });
+      daysBefore += run.last - run.first + 1;
+    }
     return tallies;
   }
 
-  /** A tally for every month that the range touches. */
-  byMonth(range: DateRange): Tally[] {
-    const tallies = new Map(monthsOf(range).map((period) => [period, emptyTally()]));
-    this.visit(range, ({ period, view }, start, end) => addRows(knownEntry(tallies, period), view, start, end));
-    return [...tallies.values()];
-  }
-
-  /** Gives each sheet with the cells at which its rows within the range start and end. Rows are in day order. */
-  private visit(range: DateRange, visitor: (month: PackedSheet, start: number, end: number) => void): void {
-    const [from, to] = [periodOf(range.from), periodOf(range.to)];
-    for (const month of this.months) {
-      const { period, view } = month;
-      if (period >= to || period + 31 < from) continue;
-      let { start, end } = month;
-      while (start < end && period + cellAt(view, start) < from) start += ROW_LENGTH;
-      while (start < end && period + cellAt(view, end - ROW_LENGTH) > to) end -= ROW_LENGTH;
-      if (start < end) visitor(month, start, end);
+  /** Gives each sheet with the cells at which its rows within a run start and end. Rows are in key order. */
+  private visit(runs: Run[], visitor: (sheet: PackedSheet, start: number, end: number) => void): void {
+    for (const { period, first, last } of runs) {
+      for (const sheet of knownEntry(this.sheets, period)) {
+        let { start, end } = sheet;
+        while (start < end && cellAt(sheet.view, start) < first) start += ROW_LENGTH;
+        while (start < end && cellAt(sheet.view, end - ROW_LENGTH) > last) end -= ROW_LENGTH;
+        if (start < end) visitor(sheet, start, end);
+      }
     }
   }
 }
 
 function sumOfRows(view: DataView, start: number, end: number, column: number): number {
-  // No check: a month's rows cannot overflow, since each cell has a limit.
+  // No check: the rows of one sheet cannot overflow, since each cell has a limit.
   let sum = 0;
   for (let cell = start + 1 + column; cell < end; cell += ROW_LENGTH) sum += cellAt(view, cell);
   return sum;
@@ -96,14 +137,4 @@ function sumOfRows(view: DataView, start: number, end: number, column: number): 
 function addRows(tally: Tally, view: DataView, start: number, end: number): void {
   tally.total = exact(tally.total + sumOfRows(view, start, end, DAY_COLUMNS.total));
   tally.tickets += sumOfRows(view, start, end, DAY_COLUMNS.tickets);
-}
-
-function monthsOf({ from, to }: DateRange): Period[] {
-  return monthPeriods(periodOf(from), periodOf(to));
-}
-
-/** From the range's first day to the eve of the month. */
-function daysUntil({ from }: DateRange, month: Period): number {
-  const eve = new Date(Date.UTC(Math.floor(month / 10_000), (month % 10_000) / 100 - 1, 0));
-  return dayCount({ from, to: eve.toISOString().slice(0, 10) }) - 1;
 }

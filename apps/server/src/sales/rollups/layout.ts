@@ -5,6 +5,7 @@ import { Sheet } from './sheet';
 // A company has four sheets for each month with sales. `days` has a row per day. The other three have a row per
 // segment, terminal or product, and are running totals: beside the month's sheet lies a copy of it as it stood at the
 // end of each earlier day. Any range is then its months, less one copy, however many days it has.
+// Each year has a `days` sheet too, with a row per month, so that a long range need not read all of its days.
 
 export const PAYMENT_METHODS = paymentMethodSchema.options;
 export const HOURS_IN_DAY = 24;
@@ -35,7 +36,7 @@ export type SheetKind = keyof typeof SHEET_WIDTHS;
 export type RunningKind = Exclude<SheetKind, 'days'>;
 export const SHEET_KINDS = Object.keys(SHEET_WIDTHS) as SheetKind[];
 
-/** YYYYMMDD for a running total at the end of that day, and YYYYMM00 for a month's own sheet. */
+/** YYYYMMDD for a running total at the end of that day, YYYYMM00 for a month's own sheet, and YYYY0000 for a year's. */
 export type Period = number;
 
 export function periodOf(date: LocalDate): Period {
@@ -48,6 +49,15 @@ export function dayOfMonth(period: Period): number {
 
 export function monthPeriod(period: Period): Period {
   return period - dayOfMonth(period);
+}
+
+/** A month's key in its year's sheet is what its period adds to the year's. */
+export function yearPeriod(period: Period): Period {
+  return period - (period % 10_000);
+}
+
+export function daysInMonth(period: Period): number {
+  return new Date(Date.UTC(Math.floor(period / 10_000), Math.floor(period / 100) % 100, 0)).getUTCDate();
 }
 
 export function monthPeriods(from: Period, to: Period): Period[] {

@@ -1,4 +1,4 @@
-import { groupBy, monthOf } from '@ffm/models';
+import { groupBy } from '@ffm/models';
 import { sql } from 'kysely';
 import { joinedBytes } from '../../database/joined-values';
 import type { Db } from '../../database/schema';
@@ -6,6 +6,7 @@ import type { Filter } from '../../http/scope';
 import { entryOf } from '../maps';
 import {
   dayOfMonth,
+  daysInMonth,
   monthPeriod,
   monthPeriods,
   periodOf,
@@ -64,7 +65,7 @@ async function addRange(
   const [from, to] = [periodOf(filter.from), periodOf(filter.to)];
   const months = monthPeriods(from, to);
   const eve = dayOfMonth(from) > 1 ? from - 1 : undefined;
-  const end = filter.to < monthOf(filter.to).to ? to : undefined;
+  const end = dayOfMonth(to) < daysInMonth(to) ? to : undefined;
   const loaded = await loadSheets(db, filter.companyIds, kind, [
     ...months,
     ...[eve, end].filter((day) => day !== undefined),

@@ -6,6 +6,7 @@ import {
   monthPeriod,
   SHEET_KINDS,
   SHEET_WIDTHS,
+  yearPeriod,
   type DaySheets,
   type Period,
   type SheetKind,
@@ -54,6 +55,16 @@ export function rowsAfter(kind: SheetKind, changes: DaySheets[], stored: RollupR
   return rows;
 }
 
+/** The `days` sheet of a company's year, after some changes within that year. */
+export function yearRowAfter(companyId: string, year: Period, changes: DaySheets[], stored: RollupRow[]): RollupRow {
+  const { cells = EMPTY } = stored.find((row) => row.period === year) ?? {};
+  const sheet = new Sheet(SHEET_WIDTHS.days).addPacked(packedCells(cells));
+  for (const { period, days } of changes) {
+    sheet.addRows(days.rows().map(([, amounts]) => [monthPeriod(period) - year, amounts]));
+  }
+  return { company_id: companyId, period: year, kind: 'days', copied_days: 0, cells: sheet.pack() };
+}
+
 export async function updateRollups(
   { tx, insertMany }: Writing,
   networkId: string,
@@ -62,10 +73,11 @@ export async function updateRollups(
   const inOrder = changes.toSorted((a, b) => a.period - b.period);
   for (const [month, ofMonth] of groupBy(inOrder, ({ period }) => monthPeriod(period))) {
     const changesByCompany = groupBy(ofMonth, ({ companyId }) => companyId);
-    const monthRows = groupBy(await loadRollups(tx, [...changesByCompany.keys()], [month]), (row) => row.company_id);
+    const year = yearPeriod(month);
+    const loaded = groupBy(await loadRollups(tx, [...changesByCompany.keys()], [year, month]), (row) => row.company_id);
 
     for (const [companyId, ofCompany] of changesByCompany) {
-      const stored: RollupRow[] = monthRows.get(companyId) ?? [];
+      const stored: RollupRow[] = loaded.get(companyId) ?? [];
       const lastCopy = month + Math.max(0, ...stored.map((row) => row.copied_days));
       const firstChange = Math.min(...ofCompany.map(({ period }) => period));
       if (firstChange <= lastCopy) {
@@ -73,6 +85,7 @@ export async function updateRollups(
         stored.push(...(await loadRollups(tx, [companyId], outdated)));
       }
       const rows = SHEET_KINDS.flatMap((kind) => rowsAfter(kind, ofCompany, stored));
+      rows.push(yearRowAfter(companyId, year, ofCompany, stored));
       await insertMany(
         'sales_rollups',
         rows.map((row) => ({ ...row, network_id: networkId })),
