@@ -9,8 +9,8 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// address' }).optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' }).optional(),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TLS_PROXY: z
@@ -19,9 +19,9 @@ const environmentSchema = z.object({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'expected IP addresses or ranges')))
     .optional(),
   ALLOW_REGISTRATION: z.stringbool().default(true),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// address' }).optional(),
   MAIL_FROM: z.string().optional(),
-  PUSH_RELAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUSH_RELAY_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' }).optional(),
   PUSH_RELAY_AUTHORIZATION: z.string().optional(),
   PUSH_RELAY_IOS_TOPIC: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(10).default(3000),

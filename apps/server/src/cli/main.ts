@@ -1,20 +1,32 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { OperatorError, readSettings, type Settings } from '../settings';
+import { readSettings, type Settings } from '../settings';
 import { demo } from './demo';
+import { explainFailure } from './failures';
 import { backup, move, restore, verify } from './maintenance';
 import { printResetLink } from './reset-password';
 import { packagedBuild, serve } from './serve';
+
+const SERVE_SETTINGS = `
+Main settings, as environment variables:
+  HOST, PORT     where to listen (127.0.0.1, 8080)
+  DATA_DIR       the folder of the SQLite database (./data)
+  DATABASE_URL   a postgres:// address, used instead of SQLite
+  PUBLIC_URL     the address that users open
+
+docs/server.md has the rest: TLS, mail, the push relay, limits and logs.`;
 
 const settings = (): Settings => readSettings(process.env);
 
 const program = new Command('ffm')
   .description('Franchise Financial Management. Settings come from environment variables.')
-  .version(packagedBuild.version);
+  .version(packagedBuild.version)
+  .showHelpAfterError();
 
 program
   .command('serve')
   .description('serve the API and the web app')
+  .addHelpText('after', SERVE_SETTINGS)
   .action(() => serve(settings()));
 
 program
@@ -52,7 +64,6 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  const isSystemError = error instanceof Error && 'syscall' in error;
-  console.error(error instanceof OperatorError || isSystemError ? error.message : error);
+  console.error(explainFailure(error));
   process.exit(1);
 }

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { writeBackup } from '../database/backup';
 import type { Engine } from '../database/engine';
@@ -15,10 +15,15 @@ import { OperatorError, type Settings } from '../settings';
 
 const MAX_FINDINGS_SHOWN = 20;
 
-function openExisting(settings: Settings): Engine {
+/** Opening would create a database, which in the wrong folder only misleads. */
+export function requireDatabase(settings: Settings): void {
   if (!settings.databaseUrl && !existsSync(sqliteFileIn(settings.dataDir))) {
     throw new OperatorError(`There is no database in ${settings.dataDir}. Check DATA_DIR and DATABASE_URL.`);
   }
+}
+
+function openExisting(settings: Settings): Engine {
+  requireDatabase(settings);
   return openEngine(settings, { readOnly: false });
 }
 
@@ -50,6 +55,7 @@ export async function backup(settings: Settings, file: string): Promise<void> {
 }
 
 export async function restore(settings: Settings, file: string): Promise<void> {
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new OperatorError(`${resolve(file)} is not a file.`);
   await restoreBackup(resolve(file), settings);
   console.log(`Restored ${resolve(file)}`);
   await verify(settings);

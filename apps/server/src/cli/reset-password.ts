@@ -4,9 +4,11 @@ import { resetUrlOf, startReset } from '../auth/password-changes';
 import { migrateDatabase } from '../database/migrate';
 import { OperatorError, type Settings } from '../settings';
 import { createTaskRunner } from '../workers/runner';
+import { requireDatabase } from './maintenance';
 
 export async function printResetLink(settings: Settings, address: string): Promise<void> {
   const { data: email } = emailSchema.safeParse(address);
+  requireDatabase(settings);
   await migrateDatabase(settings);
   const runner = createTaskRunner(settings, new EventEmitter());
   try {
