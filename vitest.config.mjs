@@ -11,6 +11,7 @@ export default defineConfig({
       { test: { name: 'postgres', include: ['apps/server/src/**/*.test.ts'], ...patience, ...withPostgres } },
       // The built command, in processes of its own.
       { test: { name: 'system', include: ['apps/server/test/system/*.test.ts'], ...patience, ...withPostgres } },
+      { test: { name: 'prebuild', include: ['apps/mobile/test/prebuild.spec.ts'], ...patience } },
       { test: { name: 'package', include: ['apps/server/test/package.test.ts'], testTimeout: 1_200_000 } },
     ],
   },
