@@ -9,7 +9,7 @@ import { Pile, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { hideBanner, tapAlert, useAlerts } from '@/stores/alerts';
 import { contentWidth, elevation, radius, space, themedStyles } from '@/styles/theme';
-import { burstTitle } from '@/utils/alertGroups';
+import { burstTitle } from '@/utils/burstTitle';
 import { AlertMark } from './AlertMark';
 
 const VISIBLE_MS = 6000;

@@ -4,13 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/buttons/AppButton';
 import { IconLine, RecordCard } from '@/components/data/RecordCard';
-import { SearchBox } from '@/components/form/SearchBox';
+import { LONGEST_UNSEARCHED_LIST, SearchBox } from '@/components/form/SearchBox';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { EmptyState } from '@/components/ui/States';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { useCompanies } from '@/hooks/core/useCompanies';
-
-const LONGEST_UNSEARCHED_LIST = 6;
 
 function matches({ legalName, tradeName, cnpj }: Company, search: string): boolean {
   const text = foldText([legalName, tradeName, cnpj, maskCnpj(cnpj)].join(' '));

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '@/components/buttons/AppButton';
-import { SearchBox } from '@/components/form/SearchBox';
+import { LONGEST_UNSEARCHED_LIST, SearchBox } from '@/components/form/SearchBox';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -13,8 +13,6 @@ import type { Choice } from '@/components/ui/SegmentedControl';
 import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/styles/theme';
 import { Sheet } from './Sheet';
-
-const LONGEST_UNSEARCHED_LIST = 6;
 
 // Punctuation is dropped so that a CNPJ is found with or without its mask.
 const searchable = (text: string): string => foldText(text).replace(/[./-]/g, '');

@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Franchise Financial Management',
-  add: 'Add',
   apply: 'Apply',
   applyCount: 'Apply ({{count}})',
   back: 'Back',
@@ -9,7 +8,6 @@ export const common = {
   clear: 'Clear',
   close: 'Close',
   delete: 'Delete',
-  edit: 'Edit',
   save: 'Save',
   saved: 'Saved',
   retry: 'Try again',

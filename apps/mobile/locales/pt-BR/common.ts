@@ -2,7 +2,6 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   appName: 'Gestão de Franquias',
-  add: 'Adicionar',
   apply: 'Aplicar',
   applyCount: 'Aplicar ({{count}})',
   back: 'Voltar',
@@ -11,7 +10,6 @@ export const common: typeof english = {
   clear: 'Limpar',
   close: 'Fechar',
   delete: 'Excluir',
-  edit: 'Editar',
   save: 'Salvar',
   saved: 'Salvo',
   retry: 'Tentar de novo',

@@ -2,7 +2,7 @@ import { groupBy, type AlertType, type InboxAlert } from '@ffm/models';
 import { AppState } from 'react-native';
 import { addToBanner } from '@/stores/alerts';
 import { useSession } from '@/stores/session';
-import { burstTitle } from '@/utils/alertGroups';
+import { burstTitle } from '@/utils/burstTitle';
 import { claimAlerts } from './shownRecord';
 import { postSystemAlert } from './systemAlerts';
 

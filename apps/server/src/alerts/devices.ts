@@ -10,13 +10,14 @@ import { ApiError } from '../http/api-error';
 import type { Session } from '../http/callers';
 import { route, type Route } from '../http/route';
 import { hashToken, newToken } from '../ids';
+import { DAY_MS } from '../local-time';
 import { defineWrite } from '../workers/tasks';
 import { listAlerts } from './describe';
 import { countUnread, newestPosition, visibleNotifications } from './inbox-queries';
 import { withdrawFromRelay } from './relay';
 
 // The app registers again whenever it starts, which renews the token.
-const INBOX_TOKEN_MS = 30 * 86_400_000;
+const INBOX_TOKEN_MS = 30 * DAY_MS;
 
 interface Registration {
   session: Session;

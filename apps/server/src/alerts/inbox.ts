@@ -3,11 +3,12 @@ import type { Db } from '../database/schema';
 import { orNotFound } from '../http/api-error';
 import { pageOf } from '../http/paging';
 import { route, type Route } from '../http/route';
+import { DAY_MS } from '../local-time';
 import { defineWrite } from '../workers/tasks';
 import { listAlerts } from './describe';
 import { countUnread, visibleNotifications } from './inbox-queries';
 
-const KEPT_MS = 90 * 86_400_000;
+const KEPT_MS = 90 * DAY_MS;
 const NEWEST = Number.MAX_SAFE_INTEGER;
 
 async function findAlert(db: Db, userId: string, id: string): Promise<InboxAlert> {
