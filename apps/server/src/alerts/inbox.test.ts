@@ -118,7 +118,7 @@ test('alerts are kept for 90 days', async () => {
   expect(counts).toEqual([1, 0]);
 });
 
-test('only the demo takes scripted alerts, and they retell what really happened', async () => {
+test('only the demo takes scripted alerts, and they retell what really happened without listing it twice', async () => {
   const { admin, a } = await createNetwork(server.url);
   await cancelOrders(await admin.addTill(a), ...numbers(1));
   const [real] = await inboxOf(admin);
@@ -127,8 +127,9 @@ test('only the demo takes scripted alerts, and they retell what really happened'
 
   server.services.settings.isDemo = true;
   const played = [];
-  for (const step of [0, 1, 2]) played.unshift(...(await play(step)).body.items);
+  for (const step of [0, 1, 2, 0]) played.unshift(...(await play(step)).body.items);
   server.services.settings.isDemo = false;
-  expect(played).toMatchObject([{ type: real.type, body: real.body, subject: real.subject }]);
-  expect(await inboxOf(admin)).toEqual([...played, real]);
+  const retold = { type: real.type, body: real.body, subject: real.subject };
+  expect(played).toMatchObject([retold, retold]);
+  expect(await inboxOf(admin)).toEqual([played[0]]);
 });

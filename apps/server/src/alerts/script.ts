@@ -10,30 +10,40 @@ import { storeAlerts, type NewAlert } from './store';
 
 const SCRIPT: AlertFacts['type'][] = ['delivery_cancelled', 'invoice_received', 'sales_target_reached'];
 
-/** The newest real alert of a type about the user's companies, so that what the script says agrees with the data. */
-async function newestOfType({ tx }: Writing, scope: Scope, type: AlertFacts['type']): Promise<NewAlert[]> {
+/**
+ * Takes the user's newest alert of a type out of their inbox, to be told again. So the script agrees with the data,
+ * and no alert is listed twice however often it plays.
+ */
+async function takeNewest({ tx }: Writing, scope: Scope, type: AlertFacts['type']): Promise<NewAlert[]> {
   if (scope.companyIds.length === 0) return [];
   const found = await tx
-    .selectFrom('alerts')
+    .selectFrom('notifications')
+    .innerJoin('alerts', 'alerts.id', 'notifications.alert_id')
     .innerJoin('alert_companies', 'alert_companies.alert_id', 'alerts.id')
-    .select(['facts', 'batch_id', 'company_id as companyId', 'count', 'total'])
+    .select(['position', 'facts', 'batch_id', 'company_id as companyId', 'count', 'total'])
+    .where('user_id', '=', scope.userId)
     .where('company_id', 'in', scope.companyIds)
     .where('facts', 'like', `%"type":"${type}"%`)
-    .orderBy('alerts.created_at', 'desc')
+    .orderBy('position', 'desc')
     .limit(1)
-    .execute();
-  return found.map(({ facts, batch_id, ...figures }) => ({
-    facts: JSON.parse(facts) as AlertFacts,
-    figures: [figures],
-    batchId: batch_id ?? undefined,
-    isFor: (reader) => reader === scope.userId,
-  }));
+    .executeTakeFirst();
+  if (!found) return [];
+  const { position, facts, batch_id, ...figures } = found;
+  await tx.deleteFrom('notifications').where('user_id', '=', scope.userId).where('position', '=', position).execute();
+  return [
+    {
+      facts: JSON.parse(facts) as AlertFacts,
+      figures: [figures],
+      batchId: batch_id ?? undefined,
+      isFor: (reader) => reader === scope.userId,
+    },
+  ];
 }
 
 const playStep = defineWrite('alerts.playScript', async (writing, { scope, step }: { scope: Scope; step: number }) => {
   const { userId, networkId } = scope;
   const before = await newestPosition(writing.tx, userId);
-  await storeAlerts(writing, networkId, await newestOfType(writing, scope, orNotFound(SCRIPT[step])));
+  await storeAlerts(writing, networkId, await takeNewest(writing, scope, orNotFound(SCRIPT[step])));
   const rows = await writing.tx
     .selectFrom('notifications')
     .selectAll()
