@@ -17,6 +17,8 @@ export function useDiscardQuestion(unsaved: boolean): void {
       danger: true,
     });
     if (discard) navigation.dispatch(data.action);
+    // The browser's Back button has already changed the address, and a second press would leave without asking.
+    else if (Platform.OS === 'web' && data.action.type === 'RESET') window.history.forward();
   });
 
   // A browser asks in its own words before it reloads or closes the page.
