@@ -42,6 +42,27 @@ describe('hourly analysis', () => {
     expect(screen.getByText('Till 21')).toBeOnTheScreen();
   });
 
+  test('the table opens on the busiest hour, and its arrows reach the first and the last', async () => {
+    const allDay = slots.map((_, hour) => (hour === 12 ? '2000000.00' : '1000000.00'));
+    backend.on(salesReportEndpoints.hourly, () => ({
+      total: '25000000.00',
+      slots: allDay.map((total, hour) => ({ hour, total })),
+      noTime: { total: '0.00' },
+      terminals: [{ ...till('1'), total: '25000000.00', slots: allDay, noTime: '0.00' }],
+    }));
+    await openApp('/hourly');
+    expect(await screen.findByLabelText(/Till 1, 12h/)).toBeOnTheScreen();
+    for (const [name, hour] of [
+      ['Earlier hours', /Till 1, 0h/],
+      ['Later hours', /Till 1, 23h/],
+    ] as const) {
+      expect(screen.queryByLabelText(hour)).toBeNull();
+      for (let page = 0; page < 6; page++) await press('button', name);
+      expect(screen.getByLabelText(hour)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    }
+  });
+
   test('a failure offers a retry', async () => {
     backend.on(salesReportEndpoints.hourly, () => refuse('internal'));
     await openApp('/hourly');

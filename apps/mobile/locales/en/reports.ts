@@ -12,9 +12,11 @@ export const reports = {
     noTime: 'No time',
     byHour: 'By hour',
     byTerminal: 'By terminal',
-    terminal: 'Terminal',
+    terminal: 'Terminal, total',
     noTerminal: 'No terminal',
-    tableNote: 'In R$. Slide sideways for every hour with sales.',
+    tableNote: 'In R$, for the hours with sales',
+    earlier: 'Earlier hours',
+    later: 'Later hours',
     showMore: 'Show more ({{shown}} of {{all}})',
   },
 };

@@ -14,9 +14,11 @@ export const reports: typeof english = {
     noTime: 'Sem horário',
     byHour: 'Por hora',
     byTerminal: 'Por PDV',
-    terminal: 'PDV',
+    terminal: 'PDV e total',
     noTerminal: 'Sem PDV',
-    tableNote: 'Em R$. Deslize para o lado para ver as horas com vendas.',
+    tableNote: 'Em R$, nas horas com vendas',
+    earlier: 'Horas anteriores',
+    later: 'Horas seguintes',
     showMore: 'Mostrar mais ({{shown}} de {{all}})',
   },
 };
