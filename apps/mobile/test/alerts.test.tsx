@@ -1,4 +1,4 @@
-import { deviceEndpoints, notificationEndpoints } from '@ffm/models';
+import { dashboardEndpoints, deviceEndpoints, notificationEndpoints } from '@ffm/models';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 import { signOut } from '@/services/core/session';
@@ -42,6 +42,18 @@ test('in front, a burst shares one banner and is counted on the tab and the icon
   expect(screen.getByText('3 delivery orders cancelled')).toBeOnTheScreen();
   expect(screen.getByLabelText('Alerts, 3 unread')).toBeOnTheScreen();
   expect([phone.iconCount, trayTitles()]).toEqual([3, []]);
+});
+
+test('a stream of changes causes a few refetches, the last of them after the stream', async () => {
+  await openLive('/');
+  const fetches = () => backend.requests(dashboardEndpoints.get).length;
+  const change = () => socket().emit({ type: 'changed', topics: ['sales'], companyIds: ['a'] });
+  const before = fetches();
+  for (let event = 0; event < 100; event++) await happen(change, 10);
+  const during = fetches();
+  expect(during - before).toBeLessThanOrEqual(4);
+  await passTime(5000);
+  expect(fetches()).toBe(during + 1);
 });
 
 test("in the background, a burst updates one system notification on its type's channel", async () => {

@@ -50,7 +50,7 @@ export function AlertBanner(): ReactElement {
                 <AppText strong numberOfLines={2}>
                   {title}
                 </AppText>
-                <AppText variant="small" color="soft" numberOfLines={3}>
+                <AppText variant="small" color="soft" numberOfLines={4}>
                   {newest.body}
                 </AppText>
               </Pile>

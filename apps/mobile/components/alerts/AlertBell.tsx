@@ -15,7 +15,7 @@ export function AlertBell(): ReactElement {
       <Icon name={badge ? 'notifications' : 'notifications-outline'} size={24} />
       {badge && (
         <View style={styles.count}>
-          <AppText variant="caption" color="onPrimary" maxFontSizeMultiplier={1.2} strong>
+          <AppText variant="caption" color="onPrimary" strong inBar>
             {badge}
           </AppText>
         </View>

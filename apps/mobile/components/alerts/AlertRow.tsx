@@ -2,6 +2,7 @@ import type { InboxAlert } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconLine } from '@/components/data/RecordCard';
 import { AppText } from '@/components/ui/AppText';
 import { Pile, Row } from '@/components/ui/Flex';
 import { StatusPill } from '@/components/ui/StatusPill';
@@ -9,7 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useFormat } from '@/hooks/core/useFormat';
 import { tapAlert } from '@/stores/alerts';
 import { useSession } from '@/stores/session';
-import { radius, space, themedStyles, TOUCH_SIZE } from '@/styles/theme';
+import { radius, space, themedStyles } from '@/styles/theme';
 import { AlertMark } from './AlertMark';
 
 export function AlertRow({ alert, onMarkRead }: { alert: InboxAlert; onMarkRead: () => void }): ReactElement {
@@ -19,39 +20,45 @@ export function AlertRow({ alert, onMarkRead }: { alert: InboxAlert; onMarkRead:
   const isElsewhere = useSession(({ networkId }) => networkId !== alert.networkId);
   const isUnread = alert.readAt === null;
   return (
-    <Row gap="none" align="flex-start" testID="alert-row" style={[styles.row, isUnread && styles.unread]}>
+    <View testID="alert-row" style={[styles.row, isUnread && styles.unread]}>
       <Tappable style={styles.message} onPress={() => tapAlert({ alertId: alert.id, known: alert })}>
         <Row gap="md" align="flex-start">
-          <AlertMark type={alert.type} />
+          <Pile gap="xs" align="center">
+            <AlertMark type={alert.type} />
+            <AppText variant="caption" color="soft" figures inBar>
+              {format.time(alert.createdAt)}
+            </AppText>
+          </Pile>
           <Pile gap="xs" grow>
-            <AppText strong={isUnread}>{alert.title}</AppText>
-            <AppText variant="small" color="soft">
+            <AppText variant="small" strong color={isUnread ? 'text' : 'soft'} style={styles.title}>
+              {alert.title}
+            </AppText>
+            <AppText variant="small" color={isUnread ? 'text' : 'soft'}>
               {alert.body}
             </AppText>
-            <Row wrap>
-              <AppText variant="caption" color="soft" figures>
-                {format.time(alert.createdAt) + (isElsewhere ? ` · ${alert.networkName}` : '')}
-              </AppText>
-              {alert.undone && <StatusPill label={t('alerts.undone')} tone="warning" />}
-            </Row>
+            {isElsewhere && <IconLine icon="git-network-outline" text={alert.networkName} />}
+            {alert.undone && (
+              <Row>
+                <StatusPill label={t('alerts.undone')} tone="warning" />
+              </Row>
+            )}
           </Pile>
         </Row>
       </Tappable>
-      <View style={styles.side}>
-        {isUnread && (
-          <Tappable aria-label={t('alerts.markRead', { title: alert.title })} onPress={onMarkRead}>
-            <View style={styles.dot} />
-          </Tappable>
-        )}
-      </View>
-    </Row>
+      {isUnread && (
+        <Tappable aria-label={t('alerts.markRead', { title: alert.title })} onPress={onMarkRead} style={styles.corner}>
+          <View style={styles.dot} />
+        </Tappable>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   row: { borderRadius: radius.md, borderWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
-  unread: { borderColor: palette.primarySoft, backgroundColor: palette.tint },
-  message: { flex: 1, paddingVertical: space.md, paddingLeft: space.md },
-  side: { width: TOUCH_SIZE },
+  unread: { borderColor: palette.tint, backgroundColor: palette.tint },
+  message: { padding: space.md },
+  title: { marginRight: space.xl },
+  corner: { position: 'absolute', top: 0, right: 0 },
   dot: { alignSelf: 'center', width: 10, height: 10, borderRadius: radius.round, backgroundColor: palette.primary },
 }));

@@ -57,18 +57,23 @@ export function SeriesChart({ name, comparedName, points, height = 140 }: Props)
       </View>
       <Row style={styles.footer}>
         <Row wrap grow gap="none" style={styles.legend}>
-          <Row gap="xs">
+          <Row gap="xs" style={styles.shrink}>
             <View style={styles.barKey} />
-            <AppText variant="caption" color={point ? 'text' : 'soft'} strong={point !== undefined}>
+            <AppText
+              variant="caption"
+              style={styles.shrink}
+              color={point ? 'text' : 'soft'}
+              strong={point !== undefined}
+            >
               {point ? `${titleOf(point)}: ${format.money(point.value)}` : name}
             </AppText>
           </Row>
           {comparedName ? (
-            <Row gap="xs">
+            <Row gap="xs" style={styles.shrink}>
               <View style={styles.dash} />
               <View style={[styles.dash, styles.secondDash]} />
-              <AppText variant="caption" color="soft">
-                {point ? `${point.comparedTitle ?? comparedName}:  ${format.money(point.compared)}` : comparedName}
+              <AppText variant="caption" color="soft" style={styles.shrink}>
+                {point ? `${point.comparedTitle ?? comparedName}: ${format.money(point.compared)}` : comparedName}
               </AppText>
             </Row>
           ) : null}
@@ -97,7 +102,7 @@ export function SeriesChart({ name, comparedName, points, height = 140 }: Props)
 function TableLine({ cells, heading }: { cells: string[]; heading?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Row accessible gap="xs" style={styles.line}>
+    <Row accessible gap="xs" wrap justify="flex-end" style={styles.line}>
       {cells.map((cell, index) => (
         <AppText
           key={index}
@@ -105,7 +110,7 @@ function TableLine({ cells, heading }: { cells: string[]; heading?: boolean }): 
           figures
           strong={heading}
           align={index > 0 ? 'right' : 'left'}
-          style={{ flex: index > 0 ? 3 : 2 }}
+          style={index > 0 ? styles.amount : styles.rowName}
         >
           {cell}
         </AppText>
@@ -117,9 +122,13 @@ function TableLine({ cells, heading }: { cells: string[]; heading?: boolean }): 
 const useStyles = themedStyles((palette) => ({
   footer: { marginRight: -space.sm, marginBottom: -space.sm },
   legend: { columnGap: space.md },
+  shrink: { flexShrink: 1 },
   barKey: { width: 10, height: 10, borderRadius: 2, backgroundColor: palette.primary },
   dash: { width: 5, height: 2, backgroundColor: palette.textSoft },
   secondDash: { marginLeft: -2 },
   table: { marginTop: space.sm },
+  rowName: { flexGrow: 1, flexBasis: 40 },
+  // Columns line up, and an amount too wide for its column moves down whole.
+  amount: { minWidth: '38%', maxWidth: '100%' },
   line: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: palette.border },
 }));

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Pile, Row } from '@/components/ui/Flex';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useFormat } from '@/hooks/core/useFormat';
-import { radius, usePalette } from '@/styles/theme';
+import { radius, space, usePalette } from '@/styles/theme';
 
 export interface Slice {
   label: string;
@@ -48,17 +48,21 @@ export function ShareChart({ slices }: { slices: Slice[] }): ReactElement {
       )}
       {shown.map(({ label, value }, index) => (
         <Pile key={index} gap="xs" accessible>
-          <Row>
-            <View style={[styles.key, { backgroundColor: series[index] }]} />
-            <AppText variant="small" grow>
-              {label}
-            </AppText>
-            <AppText variant="small" strong figures>
-              {format.money(value)}
-            </AppText>
-            <AppText variant="caption" color="soft" align="right" figures style={styles.share}>
-              {format.percent(fractionOf(toCentavos(value), sumOf(slices)))}
-            </AppText>
+          <Row gap="none" wrap style={styles.line}>
+            <Row style={styles.shrink}>
+              <View style={[styles.key, { backgroundColor: series[index] }]} />
+              <AppText variant="small" style={styles.shrink}>
+                {label}
+              </AppText>
+            </Row>
+            <Row gap="xs" justify="flex-end" wrap style={[styles.shrink, styles.figures]}>
+              <AppText variant="small" strong figures>
+                {format.money(value)}
+              </AppText>
+              <AppText variant="caption" color="soft" align="right" figures style={styles.share}>
+                {format.percent(fractionOf(toCentavos(value), sumOf(slices)))}
+              </AppText>
+            </Row>
           </Row>
           <ProgressBar fraction={toCentavos(value) / largest} color={series[index]} />
         </Pile>
@@ -69,6 +73,9 @@ export function ShareChart({ slices }: { slices: Slice[] }): ReactElement {
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center' },
+  line: { columnGap: space.sm },
+  shrink: { flexShrink: 1 },
+  figures: { marginLeft: 'auto' },
   key: { width: 10, height: 10, borderRadius: radius.round },
   share: { minWidth: 44 },
 });

@@ -1,26 +1,17 @@
-import { companyNameOf, foldText, maskCnpj, type Company } from '@ffm/models';
+import { companyNameOf, maskCnpj, type Company } from '@ffm/models';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/buttons/AppButton';
 import { IconLine, RecordCard } from '@/components/data/RecordCard';
-import { LONGEST_UNSEARCHED_LIST, SearchBox } from '@/components/form/SearchBox';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { EmptyState } from '@/components/ui/States';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { useCompanies } from '@/hooks/core/useCompanies';
 
-function matches({ legalName, tradeName, cnpj }: Company, search: string): boolean {
-  const text = foldText([legalName, tradeName, cnpj, maskCnpj(cnpj)].join(' '));
-  return foldText(search)
-    .split(' ')
-    .every((word) => text.includes(word));
-}
-
 export function CompanyList(): ReactElement {
   const { t } = useTranslation();
   const query = useCompanies();
-  const [search, setSearch] = useState('');
   const count = query.data?.items.length ?? 0;
   const add = { label: t('companies.add'), onPress: () => router.push('/companies/create') };
   return (
@@ -28,21 +19,15 @@ export function CompanyList(): ReactElement {
       title={t('menu.rows.companies')}
       filter={false}
       query={query}
-      toolbar={
-        (count > LONGEST_UNSEARCHED_LIST || search !== '') && <SearchBox value={search} onChangeText={setSearch} />
-      }
-      items={({ items }) => items.filter((company) => matches(company, search))}
+      items={({ items }) => items}
+      searchIn={({ legalName, tradeName, cnpj }) => [legalName, tradeName, cnpj]}
       keyOf={({ id }) => id}
       renderItem={(company) => <CompanyCard {...company} />}
       add={count > 0 && add}
       empty={
-        count > 0 ? (
-          <EmptyState icon="search-outline" title={t('common.nothingFound')} />
-        ) : (
-          <EmptyState icon="business-outline" title={t('companies.emptyTitle')} text={t('companies.emptyText')}>
-            <AppButton icon="add" writes {...add} />
-          </EmptyState>
-        )
+        <EmptyState icon="business-outline" title={t('companies.emptyTitle')} text={t('companies.emptyText')}>
+          <AppButton icon="add" writes {...add} />
+        </EmptyState>
       }
     />
   );

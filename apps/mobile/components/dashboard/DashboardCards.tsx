@@ -6,6 +6,7 @@ import { hasComparison, isEmpty, moversOf } from '@/utils/dashboard';
 import { MoversCard } from './MoversCard';
 import { NextStep } from './NextStep';
 import { RankingCard } from './RankingCard';
+import { ReportLinks } from './ReportLinks';
 import { SalesCard } from './SalesCard';
 import { TargetsCard } from './TargetsCard';
 import { TypeCards } from './TypeCards';
@@ -22,6 +23,7 @@ export function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactEl
       </SalesCard>
       {isEmpty(dashboard) && ranking.length === 0 && <NextStep dashboard={dashboard} />}
       {types.length > 0 && <TypeCards dashboard={dashboard} />}
+      {hasSales && <ReportLinks />}
       <Columns>
         {ranking.length > 0 && <RankingCard dashboard={dashboard} />}
         {movers.rises.length + movers.falls.length > 0 && <MoversCard {...movers} />}

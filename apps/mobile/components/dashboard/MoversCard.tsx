@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ChangePill } from '@/components/data/ChangePill';
 import { AppText } from '@/components/ui/AppText';
 import { TitledCard } from '@/components/ui/Card';
 import { Pile } from '@/components/ui/Flex';
 import { useFormat } from '@/hooks/core/useFormat';
+import { space } from '@/styles/theme';
 import type { Mover } from '@/utils/dashboard';
 import { CompanyLine } from './CompanyLine';
 
@@ -22,8 +24,8 @@ function Movers({ title, companies }: { title: string; companies: Mover[] }): Re
   const format = useFormat();
   if (companies.length === 0) return null;
   return (
-    <Pile gap="xs">
-      <AppText variant="caption" color="soft" strong>
+    <Pile gap="none">
+      <AppText variant="caption" color="soft" strong style={styles.title}>
         {title}
       </AppText>
       {companies.map(({ companyId, name, total, change }) => (
@@ -34,3 +36,7 @@ function Movers({ title, companies }: { title: string; companies: Mover[] }): Re
     </Pile>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginBottom: space.sm },
+});

@@ -21,7 +21,7 @@ export function RankingCard({ dashboard: { ranking, baseline } }: { dashboard: D
       title={t('dashboard.ranking')}
       onOpen={() => router.push('/breakdown')}
     >
-      <Pile gap="xs">
+      <Pile gap="none">
         {ranking.slice(0, PLACES_SHOWN).map(({ companyId, name, total, change }, index) => (
           <CompanyLine key={companyId} companyId={companyId} name={name} place={index + 1} detail={format.money(total)}>
             {hasComparison(baseline) && <ChangePill change={change} />}

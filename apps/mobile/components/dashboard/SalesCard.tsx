@@ -1,43 +1,47 @@
 import type { Dashboard } from '@ffm/models';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Pile, Row } from '@/components/ui/Flex';
-import { useIsWide } from '@/styles/theme';
+import { space, useIsWide } from '@/styles/theme';
 import { openPoints } from '@/utils/dashboard';
-import { Headline } from './Headline';
+import { Headline, TicketFigures } from './Headline';
 import { PeriodChart } from './PeriodChart';
 
 interface Props {
   dashboard: Dashboard;
   /** The figures' test ids start with it. */
   testID: string;
-  /** Goes under the figures. */
+  /** Goes under the total. */
   children?: ReactNode;
 }
 
-/** The headline figures over the period's chart, or beside it on a wide screen. */
+const FIGURES_WIDTH = 340;
+/** The screen's margins, and the card's padding and border. */
+const AROUND_CARD = 4 * space.lg + 2;
+
+/** The total over the period's chart and its tickets, or the figures beside the chart on a wide screen. */
 export function SalesCard({ dashboard, testID, children }: Props): ReactElement {
   const sideBySide = useIsWide() && openPoints(dashboard.chart).length > 0;
-  const figures = (
-    <>
-      <Headline dashboard={dashboard} testID={testID} />
-      {children}
-    </>
-  );
+  const { width } = useWindowDimensions();
+  const figures = { dashboard, testID };
   if (!sideBySide) {
     return (
       <Card>
-        {figures}
+        <Headline {...figures} width={width - AROUND_CARD} />
+        {children}
         <PeriodChart dashboard={dashboard} height={112} />
+        <TicketFigures {...figures} />
       </Card>
     );
   }
   return (
     <Card>
-      <Row gap="xxxl" align="stretch">
-        <Pile justify="space-between" style={styles.figures}>
-          {figures}
+      <Row gap="xxxl" align="flex-start">
+        <Pile gap="lg" style={styles.figures}>
+          <Headline {...figures} width={FIGURES_WIDTH} />
+          {children}
+          <TicketFigures {...figures} />
         </Pile>
         <Pile grow>
           <PeriodChart dashboard={dashboard} height={190} />
@@ -48,5 +52,5 @@ export function SalesCard({ dashboard, testID, children }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  figures: { width: 320 },
+  figures: { width: FIGURES_WIDTH },
 });

@@ -83,7 +83,7 @@ function Progress({ name, total, amount, progress, strong }: ProgressProps): Rea
   return (
     <Pile gap="xs" accessible>
       <Row>
-        <AppText variant="small" strong={strong} grow numberOfLines={2}>
+        <AppText variant="small" strong={strong} grow>
           {name}
         </AppText>
         <AppText variant="small" color={done ? 'success' : 'text'} strong figures>

@@ -19,7 +19,8 @@ export function UnitsReported({
   const { t } = useTranslation();
   const { tones } = usePalette();
   const [open, setOpen] = useState(false);
-  if (expected === 0) return null;
+  // With one unit, its total already says whether it reported.
+  if (expected <= 1 && silent.length === 0) return null;
 
   const tone = silent.length > 0 ? 'warning' : 'success';
   const line = (

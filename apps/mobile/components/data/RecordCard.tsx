@@ -19,7 +19,7 @@ export function RecordCard({ title, aside, children, ...card }: Props): ReactEle
     <Card {...card}>
       <Pile gap="sm">
         <Row align="flex-start">
-          <AppText strong grow numberOfLines={2}>
+          <AppText strong grow numberOfLines={4}>
             {title}
           </AppText>
           {aside}
@@ -34,7 +34,7 @@ export function IconLine({ icon, text }: { icon: IconName; text: string }): Reac
   return (
     <Row>
       <Icon name={icon} size={16} />
-      <AppText variant="small" color="soft" grow numberOfLines={2}>
+      <AppText variant="small" color="soft" grow numberOfLines={3}>
         {text}
       </AppText>
     </Row>

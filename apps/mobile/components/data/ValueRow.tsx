@@ -27,7 +27,7 @@ export function ValueRow({ label, value, strong, color }: Props): ReactElement {
           strong={strong}
           figures
           selectable
-          style={styles.text}
+          style={[styles.text, styles.value]}
         >
           {value}
         </AppText>
@@ -39,4 +39,5 @@ export function ValueRow({ label, value, strong, color }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { columnGap: 12 },
   text: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
 });

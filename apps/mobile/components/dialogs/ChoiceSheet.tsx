@@ -1,10 +1,9 @@
-import { foldText } from '@ffm/models';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '@/components/buttons/AppButton';
-import { LONGEST_UNSEARCHED_LIST, SearchBox } from '@/components/form/SearchBox';
+import { SearchBox } from '@/components/form/SearchBox';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -12,17 +11,11 @@ import { RowLabel } from '@/components/ui/RowLabel';
 import type { Choice } from '@/components/ui/SegmentedControl';
 import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/styles/theme';
+import { LONGEST_UNSEARCHED_LIST, matchesSearch } from '@/utils/search';
 import { Sheet } from './Sheet';
 
-// Punctuation is dropped so that a CNPJ is found with or without its mask.
-const searchable = (text: string): string => foldText(text).replace(/[./-]/g, '');
-
 function matching<Value extends string>(options: Choice<Value>[], search: string): Choice<Value>[] {
-  const words = searchable(search).split(' ');
-  return options.filter(({ label, detail = '' }) => {
-    const text = searchable(`${label} ${detail}`);
-    return words.every((word) => text.includes(word));
-  });
+  return options.filter(({ label, detail }) => matchesSearch(search, label, detail));
 }
 
 interface SheetProps<Value extends string> {

@@ -20,10 +20,10 @@ export function FeedKeyList(): ReactElement {
   const { nameOf } = useCompanyChoices();
   const revoke = useRevokeFeedKey();
 
-  const askToRevoke = async ({ id, label }: FeedKey): Promise<void> => {
+  const askToRevoke = async ({ id, label, companyId }: FeedKey): Promise<void> => {
     const confirmed = await askToConfirm({
       title: t('feedKeys.revoke.title', { label }),
-      text: t('feedKeys.revoke.text'),
+      text: `${nameOf(companyId) ?? ''}\n\n${t('feedKeys.revoke.text')}`,
       confirmLabel: t('feedKeys.revoke.confirm'),
       danger: true,
     });
@@ -36,13 +36,14 @@ export function FeedKeyList(): ReactElement {
       query={useFeedKeys()}
       filter={false}
       items={({ items }) => items}
+      searchIn={({ label, companyId }) => [label, nameOf(companyId)]}
       keyOf={({ id }) => id}
       renderItem={(key) => (
         <Card>
           <Row>
             <Pile gap="sm" grow>
-              <AppText strong>{key.label}</AppText>
-              <IconLine icon="business-outline" text={nameOf(key.companyId) ?? ''} />
+              <AppText strong>{nameOf(key.companyId)}</AppText>
+              <IconLine icon="key-outline" text={key.label} />
               <IconLine
                 icon="pulse-outline"
                 text={

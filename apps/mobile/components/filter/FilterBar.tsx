@@ -12,24 +12,30 @@ import { useCompanyChoices } from '@/hooks/core/useCompanies';
 import { useFilter } from '@/hooks/core/useFilter';
 import { useFormat } from '@/hooks/core/useFormat';
 import { space, themedStyles, useIsWide, type ContentWidth } from '@/styles/theme';
+import { shortenName } from '@/utils/names';
 import { presets } from '@/utils/periods';
 import { RangeSheet } from './RangeSheet';
 
+const LONGEST_SHORT_DATES = 15;
+
 interface Props {
   width?: ContentWidth;
-  /** For a screen about one company. */
-  periodOnly?: boolean;
+  /** For a screen about one company, which is named instead of chosen. */
+  companyId?: string;
 }
 
-export function FilterBar({ width = 'reading', periodOnly }: Props): ReactElement {
+export function FilterBar({ width = 'reading', companyId }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
   const filter = useFilter();
-  const { choices, summarize } = useCompanyChoices();
+  const { choices, nameOf, summarize } = useCompanyChoices();
   const [open, setOpen] = useState<'companies' | 'range' | null>(null);
-  const companies = summarize(filter.companyIds);
+  // Someone who sees one company reads its name, not "All companies".
+  const companies = summarize(choices.length === 1 ? choices.map(({ value }) => value) : filter.companyIds);
   const dates = useFormat().range(filter.range);
+  // Dates with their years take a line of their own. A company's long name wraps beside short ones.
+  const wraps = !wide && dates.length > LONGEST_SHORT_DATES;
   const close = (): void => setOpen(null);
 
   return (
@@ -46,8 +52,18 @@ export function FilterBar({ width = 'reading', periodOnly }: Props): ReactElemen
             />
           ))}
         </Row>
-        <Row gap="none" justify="space-between" wrap grow={wide} style={[styles.choices, !wide && styles.tucked]}>
-          {!periodOnly && (
+        <Row
+          gap="none"
+          justify="space-between"
+          wrap={wraps}
+          grow={wide}
+          style={[styles.choices, !wide && styles.tucked]}
+        >
+          {companyId ? (
+            <AppText variant="small" strong inBar style={[styles.shrink, styles.chosen]}>
+              {shortenName(nameOf(companyId) ?? '')}
+            </AppText>
+          ) : (
             <Tappable
               aria-label={`${t('common.companies')}: ${companies}`}
               onPress={() => setOpen('companies')}
@@ -55,8 +71,8 @@ export function FilterBar({ width = 'reading', periodOnly }: Props): ReactElemen
             >
               <Row gap="xs">
                 <Icon name={filter.companyIds.length > 0 ? 'funnel' : 'business-outline'} size={16} />
-                <AppText variant="small" color="primary" strong numberOfLines={1} style={styles.shrink}>
-                  {companies}
+                <AppText variant="small" color="primary" strong inBar style={[styles.shrink, styles.chosen]}>
+                  {shortenName(companies)}
                 </AppText>
                 <Icon name="chevron-down" size={16} />
               </Row>
@@ -65,7 +81,7 @@ export function FilterBar({ width = 'reading', periodOnly }: Props): ReactElemen
           <Tappable aria-label={`${t('filter.period')}: ${dates}`} onPress={() => setOpen('range')}>
             <Row gap="xs">
               <Icon name="calendar-outline" size={16} />
-              <AppText variant="small" color="primary">
+              <AppText variant="small" color="primary" inBar>
                 {dates}
               </AppText>
             </Row>
@@ -100,6 +116,7 @@ const useStyles = themedStyles((palette) => ({
   oneRow: { flexDirection: 'row', gap: space.xxl, paddingBottom: space.xs },
   widePresets: { width: 400 },
   choices: { columnGap: space.md },
+  chosen: { paddingVertical: space.xs },
   tucked: { marginTop: -space.xs },
   shrink: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -43,6 +43,7 @@ export function RangeSheet({ range, onChange, onClose, title }: Props): ReactEle
               label={t(`filter.shortcuts.${name}`)}
               selected={selected}
               onPress={() => apply(shortcut)}
+              grow
             />
           );
         })}

@@ -41,6 +41,8 @@ export const useInputStyles = themedStyles((palette) => ({
   },
   focused: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
   invalid: { borderColor: palette.tones.danger.text },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${palette.tones.danger.text}` },
+  choice: { paddingVertical: space.sm },
   text: {
     flex: 1,
     minWidth: 0,

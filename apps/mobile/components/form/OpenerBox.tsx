@@ -25,7 +25,7 @@ export function OpenerBox({ text, icon = 'chevron-down', disabled, onPress, ...t
         onPress={onPress}
         style={[styles.box, texts.error !== undefined && styles.invalid]}
       >
-        <AppText color={text ? 'text' : 'soft'} grow numberOfLines={1}>
+        <AppText color={text ? 'text' : 'soft'} grow numberOfLines={3} style={styles.choice}>
           {shown}
         </AppText>
         <Icon name={icon} color="soft" />

@@ -6,8 +6,6 @@ import { Icon } from '@/components/ui/Icon';
 import { TOUCH_SIZE, usePalette } from '@/styles/theme';
 import { useInputStyles } from './FieldFrame';
 
-export const LONGEST_UNSEARCHED_LIST = 6;
-
 interface Props {
   value: string;
   onChangeText: (text: string) => void;

@@ -31,7 +31,13 @@ export function TextBox({
   const [revealed, setRevealed] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          error !== undefined && [styles.invalid, focused && styles.focusedInvalid],
+        ]}
+      >
         {icon && <Icon name={icon} color="soft" />}
         {prefix ? <AppText color="soft">{prefix}</AppText> : null}
         <TextInput

@@ -12,8 +12,8 @@ import { centred, Screen, ScrollBody, type ScreenProps } from './Screen';
 
 export interface DataFrameProps<Data> extends ScreenProps {
   query: Loaded<Data>;
-  /** False leaves out the filter bar and the "last updated" time; `period` leaves out its companies. */
-  filter?: boolean | 'period';
+  /** False leaves out the filter bar and the "last updated" time; a `companyId` fixes its company. */
+  filter?: boolean | { companyId: string };
   /** The screen's own controls, fixed under the filter bar: a search box, chips, a sort. */
   toolbar?: ReactNode;
 }
@@ -45,7 +45,7 @@ export function DataFrame({
       }
       asOf={query.updatedAt}
     >
-      {filter && <FilterBar width={width} periodOnly={filter === 'period'} />}
+      {filter && <FilterBar width={width} {...(filter !== true && filter)} />}
       {toolbar ? (
         <Pile gap="xs" style={[styles.toolbar, centred(width)]}>
           {toolbar}

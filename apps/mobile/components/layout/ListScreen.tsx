@@ -1,14 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_SIZE, AddButton, type AddButtonProps } from '@/components/buttons/AddButton';
+import { SearchBox } from '@/components/form/SearchBox';
 import { Pile } from '@/components/ui/Flex';
-import { LoadingState } from '@/components/ui/States';
+import { EmptyState, LoadingState } from '@/components/ui/States';
 import { useBottomInset } from '@/hooks/core/useBottomInset';
 import type { Paged } from '@/hooks/core/usePagedList';
 import { usePullToRefresh } from '@/hooks/core/usePullToRefresh';
 import type { Loaded } from '@/hooks/core/useServerData';
 import { space } from '@/styles/theme';
+import { LONGEST_UNSEARCHED_LIST, matchesSearch } from '@/utils/search';
 import { DataFrame, type DataFrameProps } from './DataScreen';
 import { MissingData, RefreshFailure } from './Freshness';
 import { centred } from './Screen';
@@ -21,6 +24,8 @@ interface Props<Data, Item> extends DataFrameProps<Data> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** Scrolls with the list, such as a summary box. */
   header?: (data: Data) => ReactNode;
+  /** The texts by which an item is found. With them, a long list that is loaded whole gains a search box. */
+  searchIn?: (item: Item) => (string | null | undefined)[];
   empty: ReactElement;
   add?: AddButtonProps | false;
 }
@@ -31,6 +36,7 @@ export function ListScreen<Data, Item>({
   keyOf,
   renderItem,
   header,
+  searchIn,
   empty,
   add,
   ...frame
@@ -40,10 +46,17 @@ export function ListScreen<Data, Item>({
   const slot = [styles.slot, centred(width)];
   const paddingBottom = useBottomInset() + space.xxl + (add ? ADD_BUTTON_SIZE : 0);
   const top = query.data === undefined ? null : header?.(query.data);
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const all = query.data === undefined ? [] : items(query.data);
+  const searchBox = searchIn && (all.length > LONGEST_UNSEARCHED_LIST || search !== '') && (
+    <SearchBox value={search} onChangeText={setSearch} />
+  );
+  const nothing = all.length > 0 ? <EmptyState icon="search-outline" title={t('common.nothingFound')} /> : empty;
   return (
-    <DataFrame {...frame}>
+    <DataFrame {...frame} toolbar={searchBox || frame.toolbar}>
       <FlashList
-        data={query.data === undefined ? [] : items(query.data)}
+        data={searchIn ? all.filter((item) => matchesSearch(search, ...searchIn(item))) : all}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => <View style={slot}>{renderItem(item, index)}</View>}
         ListHeaderComponent={
@@ -52,7 +65,7 @@ export function ListScreen<Data, Item>({
             {top}
           </Pile>
         }
-        ListEmptyComponent={query.data === undefined ? <MissingData query={query} /> : empty}
+        ListEmptyComponent={query.data === undefined ? <MissingData query={query} /> : nothing}
         ListFooterComponent={paging?.loadingMore ? <LoadingState /> : null}
         onEndReached={paging?.loadMore}
         onEndReachedThreshold={1}

@@ -15,7 +15,7 @@ export function OfflineBanner({ asOf }: { asOf?: number }): ReactElement | null 
   return (
     <Row role="alert" justify="center" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="warning" />
-      <AppText variant="small" color="warning" strong style={styles.text}>
+      <AppText variant="small" color="warning" strong inBar style={styles.text}>
         {asOf ? t('common.offlineAsOf', { time: format.moment(asOf) }) : t('common.offline')}
       </AppText>
     </Row>

@@ -48,11 +48,16 @@ export function Screen({
       <Row gap="xs" style={[styles.header, centred(width), hasBack && styles.withBack]}>
         {hasBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
         <Pile gap="none" grow>
-          <AppText role="heading" variant={hasBack ? 'heading' : 'title'} numberOfLines={subtitle ? 1 : 2}>
+          <AppText
+            role="heading"
+            variant={hasBack ? 'heading' : 'title'}
+            inBar
+            numberOfLines={hasBack || !subtitle ? 2 : 1}
+          >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="soft" numberOfLines={1}>
+            <AppText variant="caption" color="soft" inBar numberOfLines={1}>
               {subtitle}
             </AppText>
           ) : null}
@@ -80,7 +85,7 @@ export function ScrollBody({ width = 'reading', ...props }: ScrollViewProps & { 
 
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
-  header: { minHeight: 56, paddingLeft: space.lg, paddingRight: space.sm },
+  header: { minHeight: 56, paddingVertical: space.xs, paddingLeft: space.lg, paddingRight: space.sm },
   withBack: { paddingLeft: space.xs },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
 }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { MoneyField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { AppText } from '@/components/ui/AppText';
 import { askForAlerts } from '@/hooks/alerts/useAlertPermission';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { useSaveTargets, type CompanyTargets, type TargetAmounts } from '@/hooks/targets/useTargets';
@@ -25,7 +26,8 @@ export function TargetForm({ company, day, month }: CompanyTargets): ReactElemen
     if (amounts.day ?? amounts.month) void askForAlerts();
   };
   return (
-    <FormScreen title={t('menu.rows.targets')} subtitle={companyNameOf(company)} form={form} onSubmit={submit}>
+    <FormScreen title={t('menu.rows.targets')} form={form} onSubmit={submit}>
+      <AppText variant="heading">{companyNameOf(company)}</AppText>
       {targetSpanSchema.options.map((span) => (
         <MoneyField
           key={span}

@@ -3,6 +3,8 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { fonts, typeSize, usePalette, type Palette, type Tone } from '@/styles/theme';
 
 export const LARGEST_FONT_SCALE = 1.6;
+/** What is fixed above the content grows less, so that large text leaves room for the content. */
+const LARGEST_BAR_SCALE = 1.2;
 
 export type InkColor = 'text' | 'soft' | 'primary' | 'onPrimary' | Tone;
 
@@ -21,6 +23,8 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
   /** Takes the free width of its row. */
   grow?: boolean;
+  /** It is in a header, a filter bar or a toolbar. */
+  inBar?: boolean;
 }
 
 export function AppText({
@@ -30,13 +34,14 @@ export function AppText({
   figures,
   align,
   grow,
+  inBar,
   style,
   ...props
 }: AppTextProps): ReactElement {
   const ink = inkOf(usePalette(), color);
   return (
     <Text
-      maxFontSizeMultiplier={LARGEST_FONT_SCALE}
+      maxFontSizeMultiplier={inBar ? LARGEST_BAR_SCALE : LARGEST_FONT_SCALE}
       {...props}
       style={[
         variants[variant],

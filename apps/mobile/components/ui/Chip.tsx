@@ -39,7 +39,7 @@ export function Chip({
     >
       <Row gap="xs" justify="center" style={[styles.chip, grow && styles.snug, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="small" color={color} strong numberOfLines={1} style={styles.target}>
+        <AppText variant="small" color={color} strong inBar numberOfLines={1} style={styles.target}>
           {label}
         </AppText>
         {kind !== 'choice' && <Icon name={kind === 'menu' ? 'chevron-down' : 'close'} size={16} color={color} />}

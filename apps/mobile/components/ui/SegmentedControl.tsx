@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <AppText variant="small" align="center" color={chosen ? 'primary' : 'soft'} strong>
+            <AppText variant="small" align="center" color={chosen ? 'primary' : 'soft'} strong inBar>
               {option.label}
             </AppText>
           </Tappable>

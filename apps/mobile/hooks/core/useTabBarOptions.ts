@@ -6,6 +6,8 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   const palette = usePalette();
   return {
     headerShown: false,
+    // The bar's height is fixed, so larger labels would be cut.
+    tabBarAllowFontScaling: false,
     tabBarActiveTintColor: palette.primaryText,
     tabBarInactiveTintColor: palette.textSoft,
     tabBarLabelStyle: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: typeSize.xs, lineHeight: 16 },

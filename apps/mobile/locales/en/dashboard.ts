@@ -10,7 +10,7 @@ export const dashboard = {
     previous_range: 'vs. the period before, {{dates}}',
     whole: 'Total then: {{previous}}',
     upToHour: 'Up to {{time}}: {{current}} against {{previous}}',
-    upToHourOfDay: 'Up to {{day}} at {{time}}: {{current}} against {{previous}}',
+    upToHourOfDay: 'Up to {{day}} at {{time}}:\n{{current}} against {{previous}}',
     upToDay: 'Up to {{day}}: {{current}} against {{previous}}',
     tooEarly: 'Too early to compare with {{dates}}',
     nothingBefore: 'No sales to compare with in {{dates}}',
@@ -33,6 +33,7 @@ export const dashboard = {
     title: 'By establishment type',
     share: '{{share}} of the total',
   },
+  links: { hourly: 'By hour', products: 'Products', delivery: 'Delivery' },
   ranking: 'Ranking',
   movers: {
     title: 'Rises and falls',
@@ -62,6 +63,7 @@ export const dashboard = {
     showDay: 'Show the last day with sales, {{day}}',
   },
   breakdown: {
+    company: 'Company sales',
     companies: 'Companies with sales',
     bySegment: 'By segment',
     byPaymentMethod: 'By payment method',

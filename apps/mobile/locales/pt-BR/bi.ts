@@ -9,7 +9,7 @@ export const bi: typeof english = {
   },
   titles: {
     annual: 'Comparativo anual',
-    between: 'Entre períodos',
+    between: 'Comparativo entre datas',
     period: 'Por período',
     daily: 'Vendas por período',
   },

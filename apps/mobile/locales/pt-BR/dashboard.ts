@@ -12,7 +12,7 @@ export const dashboard: typeof english = {
     previous_range: 'vs. período anterior, {{dates}}',
     whole: 'Total na ocasião: {{previous}}',
     upToHour: 'Até {{time}}: {{current}} contra {{previous}}',
-    upToHourOfDay: 'Até {{day}} às {{time}}: {{current}} contra {{previous}}',
+    upToHourOfDay: 'Até {{day}} às {{time}}:\n{{current}} contra {{previous}}',
     upToDay: 'Até {{day}}: {{current}} contra {{previous}}',
     tooEarly: 'Ainda é cedo para comparar com {{dates}}',
     nothingBefore: 'Sem vendas para comparar em {{dates}}',
@@ -24,8 +24,8 @@ export const dashboard: typeof english = {
     noTime: '{{amount}} em vendas sem horário estão no total, mas não no gráfico.',
   },
   units: {
-    reported_one: '{{reported}} de {{count}} unidade enviou vendas',
-    reported_other: '{{reported}} de {{count}} unidades enviaram vendas',
+    reported_one: '{{reported}} de {{count}} unidade com vendas',
+    reported_other: '{{reported}} de {{count}} unidades com vendas',
     silent: 'Unidades sem vendas',
     silentText: 'Estas não têm vendas em {{dates}}, então o total pode estar incompleto.',
     lastSale: 'Última venda: {{when}}',
@@ -35,6 +35,7 @@ export const dashboard: typeof english = {
     title: 'Por tipo de estabelecimento',
     share: '{{share}} do total',
   },
+  links: { hourly: 'Por hora', products: 'Produtos', delivery: 'Delivery' },
   ranking: 'Ranking',
   movers: {
     title: 'Altas e quedas',
@@ -64,6 +65,7 @@ export const dashboard: typeof english = {
     showDay: 'Ver o último dia com vendas, {{day}}',
   },
   breakdown: {
+    company: 'Vendas da empresa',
     companies: 'Empresas com vendas',
     bySegment: 'Por segmento',
     byPaymentMethod: 'Por forma de pagamento',

@@ -1,7 +1,7 @@
 import type { delivery as english } from '../en/delivery';
 
 export const delivery: typeof english = {
-  value: 'Valor, sem cancelados',
+  value: 'Valor sem cancelados',
   orders: 'Pedidos',
   averagePrep: 'Preparo médio',
   minutes: '{{minutes}} min',

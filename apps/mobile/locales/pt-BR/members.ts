@@ -23,7 +23,7 @@ export const members: typeof english = {
   ready: {
     title: 'Convite pronto',
     mailed: 'Enviamos o convite para {{email}}. Você também pode compartilhá-lo.',
-    notMailed: 'Nenhum e-mail foi enviado. Compartilhe este convite com {{email}}.',
+    notMailed: 'Nenhum e-mail foi enviado. Compartilhe o convite com {{email}} por conta própria.',
     link: 'Link',
     code: 'Código para o aplicativo',
     rules: 'Vale uma vez, para esse e-mail, até {{date}}. Ele só aparece agora, mas você pode criar outro.',

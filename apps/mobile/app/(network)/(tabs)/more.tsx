@@ -18,7 +18,7 @@ export default function MoreMenu(): ReactElement {
     .filter(({ rows }) => rows.length > 0);
 
   return (
-    <Screen title={t('menu.tabs.more')} subtitle={`${network.name} · ${t(`common.roles.${network.role}`)}`}>
+    <Screen title={t('menu.tabs.more')} subtitle={`${t(`common.roles.${network.role}`)} · ${network.name}`}>
       <ScrollBody>
         {sections.map(({ name, rows }) => (
           <Section key={name} title={t(`menu.sections.${name}`)}>

@@ -6,15 +6,18 @@ import { QuietPeriod } from '@/components/data/QuietPeriod';
 import { SalesCard } from '@/components/dashboard/SalesCard';
 import { TargetsCard } from '@/components/dashboard/TargetsCard';
 import { DataScreen } from '@/components/layout/DataScreen';
-import { useCompanyChoices } from '@/hooks/core/useCompanies';
 import { useCompanySales } from '@/hooks/dashboard/useBreakdown';
 
 export default function CompanySales(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const name = useCompanyChoices().nameOf(id);
   return (
-    <DataScreen title={name ?? t('common.company')} query={useCompanySales(id)} filter="period" width="wide">
+    <DataScreen
+      title={t('dashboard.breakdown.company')}
+      query={useCompanySales(id)}
+      filter={{ companyId: id }}
+      width="wide"
+    >
       {({ dashboard, breakdown }) => (
         <>
           <SalesCard dashboard={dashboard} testID="company" />

@@ -27,6 +27,7 @@ export default function TargetList(): ReactElement {
         </AppText>
       )}
       items={(rows) => rows}
+      searchIn={({ company }) => [company.legalName, company.tradeName, company.cnpj]}
       keyOf={({ company }) => company.id}
       renderItem={(row) => (
         <RecordCard
