@@ -49,9 +49,10 @@ export async function openFromMenu(page: Page, label: string) {
   await page.getByRole('button', { name: label, exact: true }).click();
 }
 
-export async function expectAccessible(page: Page) {
-  await page.evaluate(require('axe-core').source);
-  const { violations } = await page.evaluate(() => (window as any).axe.run());
+/** Runs every rule of axe, or only those named. */
+export async function expectAccessible(page: Page, runOnly?: string[]) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(require('axe-core').source);
+  const { violations } = await page.evaluate((options) => (window as any).axe.run(options), { runOnly });
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`)).toEqual(
     [],
