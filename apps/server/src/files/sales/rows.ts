@@ -1,7 +1,7 @@
 import { divideRounded, type Centavos, type Channel, type LocalDate, type PaymentMethod } from '@ffm/models';
 import { QUANTITY_SCALE } from '../../sales/incoming';
 import { Fault } from '../problems';
-import type { GridRow } from '../tables/grid';
+import { SheetNumber, type Cell, type GridRow } from '../tables/grid';
 import { CANCELLED_FLAG_NAMES } from '../tables/header-names';
 import { isNamedAs } from '../tables/headers';
 import { overflows } from '../tables/table';
@@ -72,6 +72,7 @@ export function readSaleRows(reader: TableReader): SaleRow[] {
     if (overflows(reader.table, cells)) return new Fault('row_extra_cells');
     if (moment instanceof Fault) return moment;
     if (company instanceof Fault) return company;
+    if (lostDigits(reader.cell(cells, 'sale_id'))) return Fault.quoting('row_id_ruined', saleId);
     return faultOfCode(saleId) ?? faultOfCode(terminal);
   }
 
@@ -107,7 +108,7 @@ export function readSaleRows(reader: TableReader): SaleRow[] {
     const [sku, name] = [codeOf(reader.text(cells, 'sku')), reader.text(cells, 'product')];
     if (sku === '' && name === '') return null;
     const [quantityCell, priceCell] = [reader.cell(cells, 'quantity'), reader.cell(cells, 'unit_price')];
-    const withoutUnit = typeof quantityCell === 'string' ? quantityCell.replace(UNIT_SUFFIX, '') : quantityCell;
+    const withoutUnit = typeof quantityCell === 'string' ? codeOf(quantityCell.replace(UNIT_SUFFIX, '')) : quantityCell;
     const quantity = isBlankNumber(quantityCell) ? ONE_UNIT : reader.numbers.scaled(withoutUnit, QUANTITY_SCALE);
     if (quantity instanceof Fault) return quantity;
     if (quantity === null || Math.abs(quantity) > MAX_QUANTITY || (quantity < 0 && amount > 0)) {
@@ -163,6 +164,11 @@ function valueOf(quantity: number, price: number): Centavos {
 /** A program that took the code 501 for a number writes it back as "501.0". */
 function codeOf(text: string): string {
   return text.replace(/^(\d+)[.,]00?$/, '$1');
+}
+
+/** A spreadsheet keeps 15 digits of a number, and turns the rest into zeros. */
+function lostDigits(cell: Cell): boolean {
+  return cell instanceof SheetNumber && /^\d{15}0+$/.test(cell.text);
 }
 
 function faultOfCode(code: string): Fault | null {

@@ -128,6 +128,11 @@ describe('totals on item rows', () => {
     expect((await readItems(['1,A,1,25,37,,ok', '1,B,2,6,37,,cancelled'])).totals).toEqual([2500]);
   });
 
+  test('a whole quantity may have a point among decimal commas', async () => {
+    const rows = ['Data;SKU;Qtd;Total;Pagamento', '25/12/2026;A;2.0;10,50;Pix', '25/12/2026;B;1;1,50;Pix'];
+    expect((await readSales(rows, { company: 'a' })).sales[0].items).toMatchObject([{ quantity: 20_000 }]);
+  });
+
   test('a refund has negative quantities, however they were written', async () => {
     const { sales } = await readItems(['1,A,2,5,-10', '2,A,-2,5,-10']);
     expect(sales.flatMap(({ items }) => items)).toMatchObject(Array(2).fill({ quantity: -20_000, revenue: -1000 }));

@@ -12,7 +12,8 @@ export interface TableWithOpenDates extends OpenDates {
 
 /** As a spreadsheet in American English saves a date. */
 const UNPADDED = /^\d\/|\/\d\//;
-const RECENT_DAYS = 7;
+/** Long enough for last month's close. */
+const RECENT_DAYS = 45;
 
 /**
  * Dates that can be read both ways keep their order, but the preview asks where something speaks for the other one.

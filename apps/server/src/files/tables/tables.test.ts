@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
@@ -200,6 +201,65 @@ describe('workbooks', () => {
       edited((xml) => xml.replace('</sheetData>', `<row r="${row}"><c r="${column}${row}"><v>1</v></c></row>$&`));
     await expect(readSales(await withCell('A', 1_000_000))).rejects.toMatchObject({ code: 'too_many_rows' });
     await expect(readSales(await withCell('XFD', 9))).rejects.toMatchObject({ code: 'file_unusable' });
+  });
+
+  test('a table that LibreOffice saved reads as its CSV does', async () => {
+    const [sheet, text] = await Promise.all(
+      ['saved-by-libreoffice.xlsx', 'excel-portuguese.csv'].map((name) =>
+        readSales(readFileSync(new URL(`../fixtures/${name}`, import.meta.url))),
+      ),
+    );
+    expect(sheet.sales).toEqual(text.sales);
+    expect(sheet.total).toBe('1300.00');
+  });
+
+  const withCell = (address, attributes, content) =>
+    edited((xml) =>
+      xml.replace(new RegExp(`<c r="${address}".*?</c>`), `<c r="${address}" ${attributes}>${content}</c>`),
+    );
+
+  test.each([
+    ['an ISO date', 'A4', 't="d"', '<v>2026-12-03T00:00:00</v>', { date: '2026-12-03' }],
+    ['an ISO time', 'B4', 't="d"', '<v>10:10:10</v>', { secondOfDay: 36_610 }],
+    ['a time with no format', 'B4', '', '<v>4.1666666666666664E-2</v>', { secondOfDay: 3600 }],
+    ['CDATA', 'E4', 't="inlineStr"', '<is><t><![CDATA[<Dinheiro>]]></t></is>', { parts: [{ paymentMethod: 'cash' }] }],
+  ])('%s is read', async (_, address, attributes, content, expected) => {
+    expect((await readSales(await withCell(address, attributes, content))).sales[0]).toMatchObject(expected);
+  });
+
+  test.each([
+    ['a formula error', 'B4', 't="e"', '<v>#N/A</v>', 'row_time_invalid'],
+    ['a rounded CNPJ', 'C4', '', '<v>11222300000000</v>', 'row_cnpj_ruined'],
+  ])('%s is a row error', async (_, address, attributes, content, code) => {
+    expect((await readSales(await withCell(address, attributes, content))).faults[0]).toEqual([4, code]);
+  });
+
+  test('an id that lost its last digits is a row error', async () => {
+    const rows = [
+      ['Data', 'NSU', 'Total', 'Pagamento'],
+      ['25/12/2026', 1234567890123450, 10, 'Pix'],
+    ];
+    expect((await read(await workbook(rows))).faults).toEqual([[2, 'row_id_ruined']]);
+  });
+
+  const withBook = async (edit) => {
+    const parts = unzipSync(await workbook(data));
+    return zipSync({
+      ...parts,
+      'xl/workbook.xml': Buffer.from(edit(Buffer.from(parts['xl/workbook.xml']).toString())),
+    });
+  };
+
+  test.each(['1', 'true'])('days are counted from 1904 where date1904 is %s', async (flag) => {
+    const bytes = await withBook((xml) =>
+      xml.replace(/(<workbookPr[^>]*>)?<(bookViews|sheets)>/, `<workbookPr date1904="${flag}"/><$2>`),
+    );
+    expect((await readSales(bytes)).sales[0]).toMatchObject({ date: '2030-12-02', secondOfDay: 39_900 });
+  });
+
+  test('a sheet that is only a chart is passed over', async () => {
+    const bytes = await withBook((xml) => xml.replace('</sheets>', '<sheet name="Chart" sheetId="9" r:id="chart"/>$&'));
+    expect((await readSales(bytes)).totals).toEqual([330, 123450]);
   });
 
   test('a cut-off workbook is refused by name', async () => {

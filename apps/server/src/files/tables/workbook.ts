@@ -18,18 +18,20 @@ export async function readWorkbook(name: string, entries: ZipEntry[]): Promise<G
   for (const entry of entries.filter(({ path }) => /\.(xml|rels)$/.test(path))) {
     const bytes = await entry.unpack();
     if (bytes instanceof Fault) return new Fault('file_damaged_spreadsheet');
-    const { rows, columns, lastRow } = extentOf(bytes.toString('latin1'));
+    const xml = bytes.toString('latin1');
+    const { rows, columns, lastRow } = extentOf(xml);
     if (lastRow > LAST_SHEET_ROW) return new Fault('file_damaged_spreadsheet');
     if (columns > MAX_TABLE_COLUMNS) return new Fault('file_too_wide');
     cellsLeft -= rows * columns + lastRow;
     if (rows > MAX_GRID_LINES || cellsLeft < 0) throw new ApiError('too_many_rows');
-    parts[entry.path] = bytes;
+    parts[entry.path] = Buffer.from(respell(xml), 'latin1');
   }
 
-  const options = { parseNumber: (text: string) => new SheetNumber(text) };
+  const options = { parseNumber: (text: string) => new SheetNumber(asShown(text)) };
   const sheets = await readSheets(zipSync(parts, { level: 0 }), options).catch(() => null);
   if (!sheets) return new Fault('file_damaged_spreadsheet');
-  const filled = sheets.filter(({ data }) => data.length > 0);
+  // A sheet that is only a chart comes with no data.
+  const filled = sheets.filter(({ data }) => data?.length > 0);
   return filled.map(({ sheet, data }) => ({
     name: filled.length > 1 ? `${name}/${sheet}` : name,
     separator: null,
@@ -37,6 +39,19 @@ export async function readWorkbook(name: string, entries: ZipEntry[]): Promise<G
       .map((row, index) => ({ line: index + 1, cells: row.map(toCell) }))
       .filter(({ cells }) => cells.some((cell) => cell !== '')),
   }));
+}
+
+/**
+ * Rewrites what the library misreads: LibreOffice's mark for dates counted from 1904, errors such as #N/A, which it
+ * empties, ISO dates, which it takes to be in the server's zone, and CDATA, which it drops.
+ */
+function respell(xml: string): string {
+  const [head = '', ...sections] = xml
+    .replace(/\bdate1904=(["'])true\1/, 'date1904="1"')
+    .replace(/\st=(["'])[ed]\1(?=[\s>])/g, ' t="str"')
+    .split('<![CDATA[');
+  const escape = (text: string): string => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+  return head + sections.map((section) => section.replace(/^(.*?)\]\]>/s, (_, text: string) => escape(text))).join('');
 }
 
 /** How far a sheet's values reach. The library fills in every cell up to the farthest one. */
@@ -52,6 +67,11 @@ function extentOf(xml: string): { rows: number; columns: number; lastRow: number
     extent.columns = Math.max(extent.columns, column);
   }
   return extent;
+}
+
+/** Excel stores 5.1 as "5.0999999999999996", and one in the morning as "4.1666666666666664E-2". It shows 15 digits. */
+function asShown(stored: string): string {
+  return /\.\d{11}|E-/i.test(stored) && !/E\+/i.test(stored) ? String(Number(Number(stored).toPrecision(15))) : stored;
 }
 
 function toCell(value: unknown): Cell {

@@ -8,6 +8,8 @@ export interface KnownCompany {
 }
 
 const SCIENTIFIC = /^(\d)(?:[.,](\d+))?E\+?(\d{1,2})$/i;
+/** The same once it is saved in a workbook. No CNPJ has the branch 0000. */
+const ROUNDED = /^[1-9]\d{5,7}0{6}$/;
 
 /** Whether a spreadsheet has rewritten a long code as a rounded number, such as "7,89123E+12". */
 export function isRuinedCode(text: string): boolean {
@@ -42,8 +44,9 @@ export class CompanyFinder {
     if (text === '') return defaultCompany ?? new Fault('row_cnpj_missing');
     const cnpj = restoreCnpj(text);
     if (cnpj === null) {
-      if (!SCIENTIFIC.test(text)) return Fault.quoting('row_cnpj_invalid', text);
-      const fitsDefault = defaultCompany && isRoundingOf(defaultCompany.cnpj, text);
+      const rounded = ROUNDED.test(text) ? Number(text).toExponential() : text;
+      if (!SCIENTIFIC.test(rounded)) return Fault.quoting('row_cnpj_invalid', text);
+      const fitsDefault = defaultCompany && isRoundingOf(defaultCompany.cnpj, rounded);
       return fitsDefault ? defaultCompany : Fault.quoting('row_cnpj_ruined', text);
     }
     if (defaultCompany && cnpj !== defaultCompany.cnpj) return Fault.quoting('row_company_other', maskCnpj(cnpj));
