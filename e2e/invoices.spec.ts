@@ -113,6 +113,18 @@ test.describe('on a small phone', () => {
   });
 });
 
+test('on a desktop, one click reaches the items, whose headings stay in view', async ({ page, owner }) => {
+  await page.setViewportSize({ width: 1366, height: 768 });
+  const items = Array.from({ length: 990 }, (_, index) => ({ code: `P${index}`, description: `Produto ${index + 1}`, quantity: '2', unitPrice: '10.50' }));
+  await signIn(page, owner, (await receive(owner, { items, instalments: 120 })).path);
+  await page.getByRole('button', { name: 'See 990 items' }).click();
+  await expect(shown(page, 'Produto 1')).toBeInViewport();
+  await page.getByTestId('danfe').evaluate((list) => list.scrollBy(0, 10_000));
+  await expect(shown(page, 'Produto 1')).toHaveCount(0);
+  await expect(shown(page, 'CFOP')).toBeInViewport();
+  await expectAccessible(page);
+});
+
 test('the print is A4 sheets on which no text is cut off or overlaps, with a barcode that scans', async ({
   page,
   owner,

@@ -157,6 +157,33 @@ test('a link opens the screen for invoices, and a duplicate says so', async () =
   expect(sentField('kind')).toBe('invoice');
 });
 
+test('rows with one cause are told once, with their lines', async () => {
+  const errorAt = (line: number, value: string) => ({ file: 'sales.csv', line, code: 'row_date_invalid', message: '', values: { value } });
+  const errors = [...Array.from({ length: 100 }, (_, index) => errorAt(index + 2, 'x')), errorAt(200, 'y')];
+  await openPreview(() => previewOf({ rowsFailed: 101, errors }));
+  const [many, one] = await screen.findAllByTestId('import-errors');
+  expect(many).toHaveTextContent(/Lines 2, 3, .* 13 and 88 more"x" is not/);
+  expect(one).toHaveTextContent(/Line 200"y" is not/);
+});
+
+test('a cancellation shows which invoice it cancels', async () => {
+  const invoice = { companyId: 'a', number: '7', series: '1', issuerName: 'Mill', issueDate: '2020-12-01', totalValue: '200.00' };
+  const event = { accessKey: '1'.repeat(44), kind: 'cancellation' as const, text: null };
+  const events = [{ ...event, invoice }, { ...event, invoice: null }];
+  await openPreview(() => previewOf({ kind: 'invoice', tables: [], events }), '/imports?kind=invoice');
+  const [known, early] = await screen.findAllByTestId('previewed-event');
+  expect(known).toHaveTextContent(/Mill.*Cancellation.*No\. 7.*Company A.*R\$ 200\.00/);
+  expect(early).toHaveTextContent(/Invoice not imported yet/);
+});
+
+test('an archive sent again says that the rest is already imported, and names its bad file', async () => {
+  const problem = { file: 'sales.csv/may/cut.xml', line: null, code: 'nfe_cut_off', message: '' };
+  const details = { problem, errors: [problem], rowsDuplicate: 400, rowsFailed: 1 };
+  await openPreview(() => refuse('nfe_cut_off', details), '/imports?kind=invoice');
+  expect(await screen.findByText(/400 documents are already imported/)).toBeOnTheScreen();
+  expect(screen.getByText('may/cut.xml')).toBeOnTheScreen();
+});
+
 test('a commit that fails keeps the preview, and an expired one offers to read the files again', async () => {
   await openPreview(() => previewOf());
   backend.on(importEndpoints.commit, () => refuse('disk_full'));

@@ -10,7 +10,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { printAsync } from 'expo-print';
 import { Dimensions } from 'react-native';
-import { refreshTopics } from '@/services/core/queryClient';
+import { keyOf, queryClient, refreshTopics } from '@/services/core/queryClient';
 import * as files from '@/services/core/saveFile';
 import { openApp, passTime } from './app';
 import { backend, refuse } from './backend';
@@ -115,6 +115,38 @@ describe('the list', () => {
     await press('button', 'Clear search and status');
     await passTime(400);
     expect(await screen.findByText('Grão & Cia')).toBeOnTheScreen();
+  });
+
+  test('a list scrolled far is not read whole every 30 seconds, and opens again from its first page', async () => {
+    backend.on(invoiceEndpoints.list, ({ query: { cursor = '0', search } }) => ({
+      items: [invoiceOf({ id: cursor, issuerName: `Page ${cursor}` })],
+      nextCursor: search || cursor === '4' ? null : String(Number(cursor) + 1),
+      summary: null,
+    }));
+    const requests = () => backend.requests(invoiceEndpoints.list).length;
+    await openApp('/invoices');
+    for (const page of [1, 2, 3, 4]) await screen.findByText(`Page ${page}`);
+    await passTime(40_000);
+    expect(requests()).toBe(5);
+    await passTime(30_000);
+    expect(requests()).toBe(10);
+
+    fireEvent.changeText(screen.getByLabelText('Issuer, CNPJ, no., key'), 'page');
+    await passTime(400);
+    await passTime();
+    const kept = queryClient.getQueryCache().findAll({ predicate: (query) => keyOf(query)[3] === 'invoices' });
+    expect(kept.map(({ state }) => (state.data as any).pages.length)).toEqual([1, 1]);
+  });
+
+  test('a page that fails to load can be asked for again at the foot of the list', async () => {
+    const first = { items: [invoiceOf()], nextCursor: 'next', summary };
+    backend.on(invoiceEndpoints.list, ({ query }) => (query.cursor ? refuse('internal') : first));
+    await openApp('/invoices');
+    await screen.findByText('Grão & Cia');
+    await passTime(3000);
+    backend.on(invoiceEndpoints.list, () => ({ items: [invoiceOf({ id: 'two', issuerName: 'Older' })], nextCursor: null, summary: null }));
+    await press('button', 'Load more');
+    expect(await screen.findByText('Older')).toBeOnTheScreen();
   });
 
   test('offers the import to a controller', async () => {

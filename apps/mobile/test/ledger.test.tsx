@@ -71,6 +71,7 @@ test("the P&L opens level by level, down to an account's transactions", async ()
   await press('button', /Takings/);
   await press('link', /Counter/);
   expect(await screen.findByText('Lunch')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: '1101 Counter' })).toBeOnTheScreen();
 
   await press('radio', 'Debits');
   await press('button', 'Counter');
@@ -113,6 +114,8 @@ test('an imported entry can be read but not changed', async () => {
   await press('button', /Lunch/);
   expect(await screen.findByText(/Undo its import instead/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  await press('button', 'See the import');
+  expect(screen).toHavePathname('/imports/batch');
 });
 
 test('an archived account can be restored', async () => {

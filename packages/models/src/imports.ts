@@ -9,7 +9,7 @@ import {
   nextCursorSchema,
   pageQueryFields,
 } from './fields';
-import { previewedInvoiceSchema } from './invoices';
+import { previewedEventSchema, previewedInvoiceSchema } from './invoices';
 import { tableChoicesFieldSchema, tableReadingSchema } from './files';
 import { moneySchema } from './money';
 
@@ -78,6 +78,8 @@ export const importFindingsSchema = z.object({
   cancels: z.object({ sales: z.number(), total: moneySchema, early: z.number() }).optional(),
   /** Every readable invoice of an invoice upload, in the order of the files. */
   invoices: z.array(previewedInvoiceSchema).optional(),
+  /** The event files of an invoice upload that are not duplicates. */
+  events: z.array(previewedEventSchema).optional(),
 });
 export type ImportFindings = z.infer<typeof importFindingsSchema>;
 

@@ -44,6 +44,14 @@ export const previewedInvoiceSchema = invoiceHeadingSchema.extend({
 });
 export type PreviewedInvoice = z.infer<typeof previewedInvoiceSchema>;
 
+/** An event file in an import's preview. `invoice` is null while its invoice has not been imported. */
+export const previewedEventSchema = nfeEventSchema.pick({ accessKey: true, kind: true, text: true }).extend({
+  invoice: invoiceHeadingSchema
+    .pick({ companyId: true, number: true, series: true, issuerName: true, issueDate: true, totalValue: true })
+    .nullable(),
+});
+export type PreviewedEvent = z.infer<typeof previewedEventSchema>;
+
 const invoiceTotalSchema = z.object({
   count: z.number(),
   value: moneySchema,

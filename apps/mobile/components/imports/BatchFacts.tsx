@@ -44,6 +44,11 @@ export function Tally({ batch }: { batch: ImportBatch }): ReactElement {
       {rowsFailed > 0 && (
         <ValueRow label={t('imports.tally.failed')} value={format.number(rowsFailed)} color="danger" />
       )}
+      {kind === 'invoice' && (
+        <AppText variant="caption" color="soft">
+          {t('imports.tally.onlyPurchases')}
+        </AppText>
+      )}
     </SummaryBox>
   );
 }

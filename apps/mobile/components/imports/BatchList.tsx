@@ -2,13 +2,13 @@ import type { ImportBatch } from '@ffm/models';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconLine, RecordCard } from '@/components/data/RecordCard';
+import { AmountCard } from '@/components/data/AmountCard';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { AppText } from '@/components/ui/AppText';
-import { Pile } from '@/components/ui/Flex';
 import { EmptyState } from '@/components/ui/States';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useBatches } from '@/hooks/imports/useImports';
+import { NO_FIGURE } from '@/utils/format';
 import { BatchStatus, useUploadName } from './BatchFacts';
 import { MixedSourceNotice } from './MixedSources';
 import { StartCard, type StartCardProps } from './StartCard';
@@ -48,17 +48,18 @@ function BatchCard({ batch }: { batch: ImportBatch }): ReactElement {
     number: format.number(rowsOk),
   });
   return (
-    <RecordCard
+    <AmountCard
       testID="batch-card"
       title={useUploadName(batch.fileName, batch.fileCount)}
       aside={<BatchStatus batch={batch} />}
+      lines={[
+        ['layers-outline', `${t(`imports.kinds.${kind}`)} · ${rows}`],
+        ['time-outline', [format.dateTime(createdAt), createdBy].filter(Boolean).join(' · ')],
+      ]}
+      date={period ? format.range(period) : NO_FIGURE}
+      amount={total}
+      isVoid={batch.status === 'undone'}
       onPress={() => router.push(`/imports/${id}`)}
-    >
-      <Pile gap="xs">
-        <IconLine icon="layers-outline" text={[t(`imports.kinds.${kind}`), rows, format.money(total)].join(' · ')} />
-        {period && <IconLine icon="calendar-outline" text={format.range(period)} />}
-        <IconLine icon="time-outline" text={[format.dateTime(createdAt), createdBy].filter(Boolean).join(' · ')} />
-      </Pile>
-    </RecordCard>
+    />
   );
 }

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useFilter } from '@/hooks/core/useFilter';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useBatch, useUndo } from '@/hooks/imports/useImports';
+import { clearInvoiceSearch } from '@/stores/invoiceSearch';
 import { BatchStatus, Tally, useUploadName } from './BatchFacts';
 
 const REPORTS = { sales: '/', ledger: '/transactions', invoice: '/invoices' } as const;
@@ -58,9 +59,15 @@ function BatchDetail({ batch }: { batch: ImportBatch }): ReactElement {
 function ReportLink({ kind, period }: { kind: ImportBatch['kind']; period: DateRange }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { range, change } = useFilter();
-  const open = (): void => (kind === 'ledger' ? router.push(REPORTS[kind]) : router.dismissTo(REPORTS[kind]));
-  if (range.from <= period.from && period.to <= range.to) {
+  const { range, companyIds, change } = useFilter();
+  const hidesDays = period.from < range.from || range.to < period.to;
+
+  function open(): void {
+    if (kind === 'invoice') clearInvoiceSearch();
+    if (kind === 'ledger') router.push(REPORTS[kind]);
+    else router.dismissTo(REPORTS[kind]);
+  }
+  if (!hidesDays && companyIds.length === 0) {
     return <AppButton label={t(`imports.batch.open.${kind}`)} onPress={open} />;
   }
 
@@ -70,8 +77,9 @@ function ReportLink({ kind, period }: { kind: ImportBatch['kind']; period: DateR
     change({ period: { preset: 'custom', from, to: period.to }, companyIds: [] });
     open();
   }
+  const text = t(hidesDays ? 'imports.batch.outsideFilter' : 'imports.batch.someCompanies', { range: format.range(range) });
   return (
-    <Notice text={t('imports.batch.outsideFilter', { range: format.range(range) })} icon="calendar-outline">
+    <Notice text={text} icon={hidesDays ? 'calendar-outline' : 'business-outline'}>
       <AppButton label={t('imports.batch.showPeriod')} onPress={showPeriod} />
     </Notice>
   );

@@ -1,4 +1,4 @@
-import { importProblemSchema, tableLayoutSchema, type TableLayout, type TableReading } from '@ffm/models';
+import { importProblemSchema, importTallySchema, tableLayoutSchema, type TableLayout, type TableReading } from '@ffm/models';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/buttons/AppButton';
@@ -60,7 +60,7 @@ export function ImportFlow({ draft, onChange }: Props): ReactElement {
         />
       ) : (
         <ScrollBody width="form">
-          {error ? <UploadFailure error={error} onRetry={readAgain} /> : <UploadProgress sent={sent} />}
+          {error ? <UploadFailure error={error} draft={draft} onRetry={readAgain} /> : <UploadProgress sent={sent} />}
         </ScrollBody>
       )}
     </Screen>
@@ -86,16 +86,39 @@ function UploadProgress({ sent }: { sent: number }): ReactElement {
   );
 }
 
-function UploadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+const refusedCountsSchema = importTallySchema.pick({ rowsDuplicate: true, rowsFailed: true });
+
+interface FailureProps extends Pick<Props, 'draft'> {
+  error: unknown;
+  onRetry: () => void;
+}
+
+function UploadFailure({ error, draft: { files }, onRetry }: FailureProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const body = error instanceof ApiFailure ? error.body : undefined;
   const problem = importProblemSchema.safeParse(body?.problem).data;
   const problems = importProblemSchema.array().safeParse(body?.errors).data ?? [];
+  const { rowsDuplicate = 0, rowsFailed } = refusedCountsSchema.safeParse(body).data ?? {};
+  const onlyFile = files.length === 1 ? files[0]?.name : undefined;
   const mayPass = !isRefusal(error) || error.status === 429;
   return (
     <>
-      <Notice tone="danger" text={problem ? describeProblem(problem) : describeError(error)} />
-      {problems.length > 1 && <ProblemList kind="errors" problems={problems} namesFiles />}
+      {rowsDuplicate > 0 || problems.length > 1 ? (
+        <>
+          <Notice
+            tone="warning"
+            text={
+              rowsDuplicate > 0
+                ? t('imports.preview.alreadyImported', { count: rowsDuplicate, number: format.number(rowsDuplicate) })
+                : t('imports.preview.nothingUsable')
+            }
+          />
+          <ProblemList kind="errors" problems={problems} count={rowsFailed} onlyFile={onlyFile} />
+        </>
+      ) : (
+        <Notice tone="danger" text={problem ? describeProblem(problem) : describeError(error)} />
+      )}
       {mayPass && <AppButton label={t('common.retry')} icon="refresh" onPress={onRetry} writes />}
       <AppButton variant="outline" label={t('imports.preview.pickAnother')} onPress={goBack} />
     </>

@@ -14,7 +14,7 @@ import { showToast } from '@/stores/overlays';
 import { codeOf, describeError, isRefusal } from '@/utils/errors';
 import { goBack } from '@/utils/navigation';
 import { Tally } from './BatchFacts';
-import { PreviewedInvoices } from './PreviewedInvoices';
+import { PreviewedEvents, PreviewedInvoices } from './PreviewedInvoices';
 import { ProblemList } from './ProblemList';
 import { OpenQuestions, Understanding } from './Understanding';
 
@@ -30,9 +30,9 @@ export function PreviewBody({ preview, companyId, onChoose, onAdjust, onReadAgai
   const { t } = useTranslation();
   const format = useFormat();
   const [keeping, setKeeping] = useState(false);
-  const { errors, warnings, tables = [], invoices = [], keepable, cancels } = preview;
+  const { errors, warnings, tables = [], invoices = [], events = [], keepable, cancels } = preview;
   const tally = keeping ? withKeptDuplicates(preview) : preview;
-  const namesFiles = [...errors, ...warnings].some(({ file }) => file !== preview.fileName) || preview.fileCount > 1;
+  const onlyFile = preview.fileCount === 1 ? preview.fileName : undefined;
   const isAsking = tables.some(({ questions }) => questions.length > 0);
   const changesNothing = tally.rowsOk === 0 && !cancels?.sales && !cancels?.early;
 
@@ -65,8 +65,9 @@ export function PreviewBody({ preview, companyId, onChoose, onAdjust, onReadAgai
             />
           </Card>
         )}
-        <ProblemList kind="errors" problems={errors} count={preview.rowsFailed} namesFiles={namesFiles} />
-        <ProblemList kind="warnings" problems={warnings} namesFiles={namesFiles} />
+        <ProblemList kind="errors" problems={errors} count={preview.rowsFailed} onlyFile={onlyFile} />
+        <ProblemList kind="warnings" problems={warnings} onlyFile={onlyFile} />
+        <PreviewedEvents events={events} />
         <PreviewedInvoices invoices={invoices} />
         <Understanding tables={tables} companyId={companyId} onAdjust={onAdjust} />
       </ScrollBody>

@@ -1,4 +1,4 @@
-import type { ImportProblem } from '@ffm/models';
+import { groupBy, type ImportProblem } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/data/Section';
@@ -19,20 +19,33 @@ interface Props {
   problems: ImportProblem[];
   /** How many there are, where the server listed only the first. */
   count?: number;
-  namesFiles: boolean;
+  /** The name of an upload of one file, which need not be repeated. */
+  onlyFile: string | undefined;
 }
 
-export function ProblemList({ kind, problems, count = problems.length, namesFiles }: Props): ReactElement | null {
+const NAMED_LINES = 12;
+
+/** Problems with one cause in one file are told once, with their lines. */
+export function ProblemList({ kind, problems, count = problems.length, onlyFile }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   if (problems.length === 0) return null;
   const tone = kind === 'errors' ? 'danger' : 'warning';
+  const alike = groupBy(problems, ({ file, code, values }) => JSON.stringify([file, code, values]));
 
-  function renderProblem(problem: ImportProblem): ReactElement {
-    const { file, line } = problem;
-    const place = [namesFiles && file, line !== null && t('imports.problems.line', { line })]
-      .filter(Boolean)
-      .join(' · ');
+  function describeLines(lines: number[]): string {
+    const named = lines.slice(0, NAMED_LINES).join(', ');
+    return lines.length > NAMED_LINES
+      ? t('imports.problems.manyLines', { named, more: format.number(lines.length - NAMED_LINES) })
+      : t('imports.problems.lines', { named, count: lines.length });
+  }
+
+  function renderProblem(group: [ImportProblem, ...ImportProblem[]]): ReactElement {
+    const [first] = group;
+    const lines = [...new Set(group.flatMap(({ line }) => line ?? []))];
+    // Inside a ZIP, a file goes by its path there.
+    const file = onlyFile && first.file.startsWith(onlyFile) ? first.file.slice(onlyFile.length + 1) : first.file;
+    const place = [file, lines.length > 0 && describeLines(lines)].filter(Boolean).join(' · ');
     return (
       <Row testID={`import-${kind}`} align="flex-start">
         <Icon name={toneIcons[tone]} color={tone} />
@@ -43,7 +56,7 @@ export function ProblemList({ kind, problems, count = problems.length, namesFile
             </AppText>
           )}
           <AppText variant="small" selectable>
-            {describeProblem(problem)}
+            {describeProblem(first)}
           </AppText>
         </Pile>
       </Row>
@@ -52,7 +65,7 @@ export function ProblemList({ kind, problems, count = problems.length, namesFile
 
   return (
     <Section title={t(`imports.problems.${kind}`, { count, number: format.number(count) })}>
-      <ShortList items={problems} renderItem={renderProblem} />
+      <ShortList items={[...alike.values()]} renderItem={renderProblem} />
       {count > problems.length && (
         <AppText variant="caption" color="soft">
           {t('imports.problems.onlyFirst', { number: format.number(problems.length) })}

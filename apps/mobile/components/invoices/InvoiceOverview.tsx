@@ -3,24 +3,28 @@ import { joinPresent } from '@ffm/nfe/danfe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Amount } from '@/components/data/AmountCard';
 import { AppText } from '@/components/ui/AppText';
 import { Pile, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { useCompanyChoices } from '@/hooks/core/useCompanies';
 import { useFormat } from '@/hooks/core/useFormat';
+import { space } from '@/styles/theme';
 import { describeCode } from '@/utils/errors';
-import { InvoiceAmount } from './InvoiceCard';
+import { isVoid } from './InvoiceCard';
 import { InvoicePills } from './InvoicePills';
 import { countPriceRises } from './PriceCheck';
 
 interface Props {
   invoice: InvoiceDetail;
+  onShowItems: () => void;
   onShowPrices: () => void;
 }
 
 /** The total and status at a glance, then what a reader must know and the sheet may not say. */
-export function InvoiceOverview({ invoice, onShowPrices }: Props): ReactElement {
+export function InvoiceOverview({ invoice, onShowItems, onShowPrices }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { nameOf } = useCompanyChoices();
@@ -28,14 +32,22 @@ export function InvoiceOverview({ invoice, onShowPrices }: Props): ReactElement 
   const rises = countPriceRises(invoice);
   return (
     <Pile gap="sm">
-      <Row wrap align="flex-start">
-        <Pile gap="none" style={styles.amount}>
-          <InvoiceAmount invoice={invoice} large />
-          <AppText variant="small" color="soft">
-            {joinPresent([format.date(invoice.issueDate), nameOf(invoice.companyId)], ' · ')}
-          </AppText>
-        </Pile>
+      <Row wrap justify="space-between">
+        <Amount variant="headline" amount={invoice.totalValue} isVoid={isVoid(invoice)} />
         <InvoicePills invoice={invoice} />
+      </Row>
+      <Row>
+        <AppText variant="small" color="soft" grow>
+          {joinPresent([format.date(invoice.issueDate), nameOf(invoice.companyId)], ' · ')}
+        </AppText>
+        <Tappable onPress={onShowItems} style={styles.jump}>
+          <Row gap="xs">
+            <AppText variant="small" color="primary" strong>
+              {t('invoices.itemCount', { count: invoice.document.items.length })}
+            </AppText>
+            <Icon name="arrow-down" size={16} />
+          </Row>
+        </Tappable>
       </Row>
       {correction && (
         <Notice icon="create-outline" text={t('invoices.correctionNotice', { text: correction.text ?? '' })} />
@@ -61,5 +73,5 @@ export function InvoiceOverview({ invoice, onShowPrices }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  amount: { flexGrow: 1, flexBasis: 220 },
+  jump: { marginVertical: -space.sm },
 });

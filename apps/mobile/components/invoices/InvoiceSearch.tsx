@@ -1,20 +1,15 @@
-import { invoiceStatusSchema, type InvoiceStatus } from '@ffm/models';
+import { invoiceStatusSchema } from '@ffm/models';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '@/components/dialogs/ChoiceSheet';
 import { SearchBox } from '@/components/form/SearchBox';
 import { Chip } from '@/components/ui/Chip';
 import { Pile, Row } from '@/components/ui/Flex';
+import { useInvoiceSearch } from '@/stores/invoiceSearch';
 
-interface Props {
-  search: string;
-  onSearch: (search: string) => void;
-  status: InvoiceStatus | undefined;
-  onStatus: (status: InvoiceStatus | undefined) => void;
-}
-
-export function InvoiceSearch({ search, onSearch, status, onStatus }: Props): ReactElement {
+export function InvoiceSearch(): ReactElement {
   const { t } = useTranslation();
+  const { search, status } = useInvoiceSearch();
   const [choosing, setChoosing] = useState(false);
   const options = [
     { value: 'any' as const, label: t('invoices.anyStatus') },
@@ -23,7 +18,7 @@ export function InvoiceSearch({ search, onSearch, status, onStatus }: Props): Re
   return (
     <Row>
       <Pile grow>
-        <SearchBox label={t('invoices.search')} value={search} onChangeText={onSearch} />
+        <SearchBox label={t('invoices.search')} value={search} onChangeText={(typed) => useInvoiceSearch.setState({ search: typed })} />
       </Pile>
       <Chip
         kind="menu"
@@ -36,7 +31,7 @@ export function InvoiceSearch({ search, onSearch, status, onStatus }: Props): Re
           title={t('invoices.statusFilter')}
           options={options}
           value={status ?? 'any'}
-          onChange={(value) => onStatus(value === 'any' ? undefined : value)}
+          onChange={(value) => useInvoiceSearch.setState({ status: value === 'any' ? undefined : value })}
           onClose={() => setChoosing(false)}
         />
       )}

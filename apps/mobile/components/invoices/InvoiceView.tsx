@@ -1,6 +1,6 @@
 import type { InvoiceDetail } from '@ffm/models';
 import { describeDanfe, type DanfeMark } from '@ffm/nfe/danfe';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { Pile, Row } from '@/components/ui/Flex';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Loaded } from '@/hooks/core/useServerData';
 import { contentWidth, space, useIsWide, usePalette } from '@/styles/theme';
-import { DanfeSheet } from './danfe/DanfeSheet';
+import { DanfeSheet, type DanfeSheetRef } from './danfe/DanfeSheet';
 import { InvoiceExports } from './InvoiceExports';
 import { InvoiceOverview } from './InvoiceOverview';
 import { INVOICE_TONES } from './InvoicePills';
@@ -49,6 +49,7 @@ export function InvoiceView({ invoice, query }: { invoice: InvoiceDetail; query:
   const width = Math.min(useWindowDimensions().width - insets.left - insets.right, contentWidth.sheet);
   const sideBySide = width >= LEAST_WIDTH_FOR_TWO_PANES;
   const danfe = useMemo(() => describeDanfe(invoice.document), [invoice.document]);
+  const sheet = useRef<DanfeSheetRef>(null);
   const [chosen, choose] = useState<Pane>('danfe');
   const panes = sideBySide ? PANES.slice(1) : PANES;
   const pane = panes.includes(chosen) ? chosen : 'timeline';
@@ -64,7 +65,7 @@ export function InvoiceView({ invoice, query }: { invoice: InvoiceDetail; query:
   const overview = (
     <Pile style={styles.overview}>
       <RefreshFailure query={query} />
-      <InvoiceOverview invoice={invoice} onShowPrices={() => choose('prices')} />
+      <InvoiceOverview invoice={invoice} onShowItems={() => sheet.current?.showItems()} onShowPrices={() => choose('prices')} />
       {sideBySide && chooser}
     </Pile>
   );
@@ -85,7 +86,7 @@ export function InvoiceView({ invoice, query }: { invoice: InvoiceDetail; query:
       {sideBySide ? (
         <Row grow gap="none" align="stretch" style={centred('sheet')}>
           <Pile grow>
-            <DanfeSheet danfe={danfe} paneWidth={width - SIDE_WIDTH} refresh={refresh} />
+            <DanfeSheet ref={sheet} danfe={danfe} paneWidth={width - SIDE_WIDTH} refresh={refresh} />
           </Pile>
           <View style={styles.side}>
             <Aside invoice={invoice} header={overview} refresh={refresh} />
@@ -95,7 +96,7 @@ export function InvoiceView({ invoice, query }: { invoice: InvoiceDetail; query:
         <>
           <View style={styles.chooser}>{chooser}</View>
           {pane === 'danfe' ? (
-            <DanfeSheet danfe={danfe} paneWidth={width} header={overview} refresh={refresh} />
+            <DanfeSheet ref={sheet} danfe={danfe} paneWidth={width} header={overview} refresh={refresh} />
           ) : (
             <Aside invoice={invoice} refresh={refresh} />
           )}

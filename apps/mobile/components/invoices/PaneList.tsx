@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { useBottomInset } from '@/hooks/core/useBottomInset';
 import { usePullToRefresh } from '@/hooks/core/usePullToRefresh';
 import { space } from '@/styles/theme';
@@ -13,7 +13,7 @@ export interface PaneProps {
 }
 
 /** The scrolling list of one pane of the invoice screen. */
-export function PaneList<Item>({ header, refresh, ...list }: PaneProps & FlashListProps<Item>): ReactElement {
+export function PaneList<Item>({ header, refresh, ...list }: PaneProps & FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   const paddingBottom = useBottomInset() + space.xxl;
   return (
     <FlashList

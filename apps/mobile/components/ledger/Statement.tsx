@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SummaryBox } from '@/components/data/SummaryBox';
 import { ValueRow } from '@/components/data/ValueRow';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -49,6 +49,21 @@ export function Statement({ pnl }: { pnl: Pnl }): ReactElement {
   );
 }
 
+/** A name with its total on the right, or under it where the name would have to break. */
+function Figure({ name, total, ...text }: { name: string; total: Money } & AppTextProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row grow wrap gap="none" justify="flex-end" style={styles.figure}>
+      <AppText {...text} style={styles.name}>
+        {name}
+      </AppText>
+      <AppText {...text} figures>
+        {useFormat().money(total)}
+      </AppText>
+    </Row>
+  );
+}
+
 interface BranchProps {
   name: string;
   total: Money;
@@ -59,18 +74,12 @@ interface BranchProps {
 function Branch({ name, total, isGroup, children }: BranchProps): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const variant = isGroup ? 'body' : 'small';
   return (
     <>
       <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={[styles.line, !isGroup && styles.category]}>
         <Row gap="xs">
           <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={16} />
-          <AppText variant={variant} strong grow>
-            {name}
-          </AppText>
-          <AppText variant={variant} strong figures>
-            {useFormat().money(total)}
-          </AppText>
+          <Figure name={name} total={total} variant={isGroup ? 'body' : 'small'} strong />
         </Row>
       </Tappable>
       {open && children}
@@ -87,12 +96,7 @@ function AccountLine({ account }: { account: PnlAccount }): ReactElement {
       style={[styles.line, styles.account]}
     >
       <Row>
-        <AppText variant="small" color="primary" grow>
-          {signedName(account)}
-        </AppText>
-        <AppText variant="small" color="primary" figures>
-          {useFormat().money(account.total)}
-        </AppText>
+        <Figure name={signedName(account)} total={account.total} variant="small" color="primary" />
       </Row>
     </Tappable>
   );
@@ -114,6 +118,8 @@ const useStyles = themedStyles((palette) => ({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   group: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: palette.border },
   line: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  figure: { columnGap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   category: { paddingLeft: space.xxl },
   account: { paddingLeft: space.xxl + space.xl },
   nothing: { paddingLeft: space.xxxl, paddingBottom: space.sm },

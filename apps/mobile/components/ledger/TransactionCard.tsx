@@ -2,10 +2,11 @@ import type { Transaction, TransactionPage } from '@ffm/models';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconLine, RecordCard } from '@/components/data/RecordCard';
+import { AmountCard } from '@/components/data/AmountCard';
 import { SummaryBox } from '@/components/data/SummaryBox';
 import { ValueRow } from '@/components/data/ValueRow';
 import { AppText } from '@/components/ui/AppText';
+import { StatusPill } from '@/components/ui/StatusPill';
 import { useFormat } from '@/hooks/core/useFormat';
 
 export function TransactionCard({ transaction }: { transaction: Transaction }): ReactElement {
@@ -14,33 +15,30 @@ export function TransactionCard({ transaction }: { transaction: Transaction }): 
   const { id, description, accountCode, accountName, amount, direction, source } = transaction;
   const isCredit = direction === 'credit';
   return (
-    <RecordCard
+    <AmountCard
       testID="transaction"
       title={description || accountName}
-      aside={
-        <AppText color={isCredit ? 'success' : 'text'} strong figures>
-          {format.money(isCredit ? amount : `-${amount}`)}
-        </AppText>
-      }
+      aside={<StatusPill label={t(`ledger.directions.${direction}`)} tone={isCredit ? 'success' : 'neutral'} />}
+      lines={[
+        ['book-outline', `${accountCode} ${accountName} · ${t(`ledger.sources.${source}`)}`],
+        ['business-outline', transaction.companyName],
+      ]}
+      date={format.date(transaction.date)}
+      amount={isCredit ? amount : `-${amount}`}
+      color={isCredit ? 'success' : 'text'}
       onPress={() => router.push(`/transactions/${id}`)}
-    >
-      <IconLine
-        icon="calendar-outline"
-        text={[format.date(transaction.date), t(`ledger.directions.${direction}`), t(`ledger.sources.${source}`)].join(
-          ' · ',
-        )}
-      />
-      <IconLine icon="book-outline" text={`${accountCode} ${accountName}`} />
-      <IconLine icon="business-outline" text={transaction.companyName} />
-    </RecordCard>
+    />
   );
 }
 
-export function TransactionTotals({ page }: { page: TransactionPage }): ReactElement {
+/** `ofAccount` names the account, which the filter's chip has no room for. */
+export function TransactionTotals({ page, ofAccount }: { page: TransactionPage; ofAccount: boolean }): ReactElement {
+  const [first] = page.items;
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <SummaryBox>
+      {ofAccount && first && <AppText role="heading" strong>{`${first.accountCode} ${first.accountName}`}</AppText>}
       <ValueRow label={t('ledger.list.credit')} value={format.money(page.credits)} />
       <ValueRow label={t('ledger.list.debit')} value={format.money(page.debits)} />
       <ValueRow

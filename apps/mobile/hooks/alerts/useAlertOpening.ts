@@ -7,6 +7,7 @@ import { reloadMe } from '@/services/core/session';
 import { alertService } from '@/services/entities/alerts';
 import { useAlerts, type AlertTap } from '@/stores/alerts';
 import { changeFilter } from '@/stores/filter';
+import { clearInvoiceSearch } from '@/stores/invoiceSearch';
 import { showToast } from '@/stores/overlays';
 import { chooseNetwork, useSession } from '@/stores/session';
 import { codeOf, describeError, isRefusal } from '@/utils/errors';
@@ -100,6 +101,7 @@ export function useAlertOpening(): void {
 
   // After the render that shows the chosen network's screens.
   useEffect(() => {
+    if (destination?.tab === '/invoices') clearInvoiceSearch();
     if (destination?.tab) {
       if (router.canDismiss()) router.dismissTo(destination.tab);
       else router.navigate(destination.tab);

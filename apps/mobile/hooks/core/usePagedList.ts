@@ -1,8 +1,9 @@
 import type { FilterQuery } from '@ffm/models';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { hashKey, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { queryClient } from '@/services/core/queryClient';
 import { useFilter } from './useFilter';
-import { loadedOf, useLiveOptions, type DataSource, type Loaded } from './useServerData';
+import { LIVE_REFRESH_MS, loadedOf, useLiveOptions, type DataSource, type Loaded } from './useServerData';
 
 export interface Page {
   items: unknown[];
@@ -11,14 +12,32 @@ export interface Page {
 
 /** `data` is the first page, with its totals, holding the items of every page loaded so far. */
 export interface Paged<Data> extends Loaded<Data> {
+  /** Changes with the filter and the parameters. */
+  listKey: string;
   loadMore: () => void;
   loadingMore: boolean;
+  failedMore: boolean;
 }
 
 interface Options<Data> extends DataSource {
   /** False for a list that ignores the global filter. */
   filtered?: boolean;
   load: (page: { cursor: string | undefined; filter: FilterQuery }) => Promise<Data>;
+}
+
+const PAGES_PER_REFRESH = 5;
+
+/** A refresh reads every loaded page again, so a list that was scrolled far waits longer for one. */
+function extraWaitOf({ state }: { state: { data?: InfiniteData<unknown> } }): number {
+  return LIVE_REFRESH_MS * Math.floor((state.data?.pages.length ?? 0) / PAGES_PER_REFRESH);
+}
+
+/** A list opens again at its top, so one that is left need not keep, or ever refresh, its later pages. */
+function keepFirstPage(listKey: string): void {
+  const query = queryClient.getQueryCache().get<unknown, Error, InfiniteData<unknown>>(listKey);
+  const data = query?.state.data;
+  if (!data || data.pages.length < 2 || query.getObserversCount() > 0) return;
+  query.setState({ data: { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } });
 }
 
 /** A live list that is read a page at a time. */
@@ -30,16 +49,24 @@ export function usePagedList<Data extends Page>({
   ...source
 }: Options<Data>): Paged<Data> {
   const filter = useFilter().query;
+  const live = useLiveOptions({ ...source, topics: [...topics, 'companies'], params: { filter: filtered && filter, params } });
   const query = useInfiniteQuery({
-    ...useLiveOptions({ ...source, topics: [...topics, 'companies'], params: { filter: filtered && filter, params } }),
+    ...live,
+    staleTime: extraWaitOf,
+    refetchInterval: (loaded) => live.refetchInterval + extraWaitOf(loaded),
     queryFn: ({ pageParam }) => load({ cursor: pageParam ?? undefined, filter }),
     initialPageParam: null as string | null,
     getNextPageParam: (page: Data) => page.nextCursor,
   });
+  const listKey = hashKey(live.queryKey);
+  // The query lets go of its screen only after this clean-up has run.
+  useEffect(() => () => void setTimeout(() => keepFirstPage(listKey)), [listKey]);
   const pages = query.data?.pages;
   const data = useMemo(() => pages?.[0] && { ...pages[0], items: pages.flatMap(({ items }) => items) }, [pages]);
   return {
     ...loadedOf<Data>({ ...query, data }),
+    listKey,
+    failedMore: query.isFetchNextPageError,
     loadingMore: query.isFetchingNextPage,
     loadMore: () => {
       if (query.hasNextPage && !query.isPlaceholderData && !query.isFetchingNextPage) void query.fetchNextPage();

@@ -26,7 +26,8 @@ export const imports = {
   },
   company: { label: 'Company of the file', byCnpj: 'By the CNPJ on each row' },
   tally: {
-    total: { sales: 'Sales total', ledger: 'Credits minus debits', invoice: 'Value of the invoices' },
+    total: { sales: 'Sales total', ledger: 'Credits minus debits', invoice: 'New purchases' },
+    onlyPurchases: 'The total counts authorized purchases: no returns, and no cancelled invoices.',
     period: 'Period',
     ready: { rows: 'Rows to import', documents: 'Documents to import' },
     saved: { rows: 'Rows imported', documents: 'Documents imported' },
@@ -59,6 +60,13 @@ export const imports = {
     showMore: 'Show {{count}} more',
     invoices_one: '{{number}} invoice',
     invoices_other: '{{number}} invoices',
+    events_one: '{{number}} event',
+    events_other: '{{number}} events',
+    eventKinds: { cancellation: 'Cancellation', correction: 'Correction', statement: 'Statement', other: 'Event' },
+    awaitedInvoice: 'Invoice not imported yet',
+    alreadyImported_one: 'There is nothing new: {{number}} document is already imported, and the rest has errors.',
+    alreadyImported_other: 'There is nothing new: {{number}} documents are already imported, and the rest has errors.',
+    nothingUsable: 'None of the documents can be imported.',
     updatesInvoice: 'Updates the stored copy',
   },
   problems: {
@@ -66,7 +74,9 @@ export const imports = {
     errors_other: '{{number}} errors',
     warnings_one: '{{number}} warning',
     warnings_other: '{{number}} warnings',
-    line: 'Line {{line}}',
+    lines_one: 'Line {{named}}',
+    lines_other: 'Lines {{named}}',
+    manyLines: 'Lines {{named}} and {{more}} more',
     onlyFirst: 'Only the first {{number}} are listed.',
   },
   questions: {
@@ -148,6 +158,7 @@ export const imports = {
     undone: 'This import was undone. To bring it back, import the file again.',
     open: { sales: 'Open the Dashboard', ledger: 'Open Transactions', invoice: 'Open Invoices' },
     outsideFilter: 'The filter is on {{range}}, which leaves out days of this import.',
+    someCompanies: 'The filter shows only some companies, and may leave out part of this import.',
     showPeriod: 'Show the imported period',
   },
   undo: {

@@ -66,6 +66,8 @@ export const invoices = {
     timeline: 'Events',
     prices: 'Prices',
   },
+  itemCount_one: 'See the item',
+  itemCount_other: 'See {{count}} items',
   correctionNotice: 'Correction letter in force: {{text}}',
   priceRises_one: '{{number}} item costs more than last time',
   priceRises_other: '{{number}} items cost more than last time',

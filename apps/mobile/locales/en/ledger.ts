@@ -44,6 +44,7 @@ export const ledger = {
       debit: 'Lowers the result',
     },
     savedOutsideFilter: "Saved. It is outside the filter's dates or companies",
+    openImport: 'See the import',
     delete: 'Delete entry',
     deleteQuestion: 'Delete this entry?',
     deleted: 'Entry deleted',

@@ -29,7 +29,8 @@ export const imports: typeof english = {
   },
   company: { label: 'Empresa do arquivo', byCnpj: 'Pelo CNPJ de cada linha' },
   tally: {
-    total: { sales: 'Total de vendas', ledger: 'Créditos menos débitos', invoice: 'Valor das notas' },
+    total: { sales: 'Total de vendas', ledger: 'Créditos menos débitos', invoice: 'Novas compras' },
+    onlyPurchases: 'O total soma as compras autorizadas, sem devoluções nem notas canceladas.',
     period: 'Período',
     ready: { rows: 'Linhas a importar', documents: 'Documentos a importar' },
     saved: { rows: 'Linhas importadas', documents: 'Documentos importados' },
@@ -65,6 +66,13 @@ export const imports: typeof english = {
     showMore: 'Mostrar mais {{count}}',
     invoices_one: '{{number}} nota',
     invoices_other: '{{number}} notas',
+    events_one: '{{number}} evento',
+    events_other: '{{number}} eventos',
+    eventKinds: { cancellation: 'Cancelamento', correction: 'Correção', statement: 'Manifestação', other: 'Evento' },
+    awaitedInvoice: 'Nota ainda não importada',
+    alreadyImported_one: 'Não há nada de novo: {{number}} documento já foi importado, e o restante tem erros.',
+    alreadyImported_other: 'Não há nada de novo: {{number}} documentos já foram importados, e o restante tem erros.',
+    nothingUsable: 'Nenhum dos documentos pode ser importado.',
     updatesInvoice: 'Atualiza a cópia já salva',
   },
   problems: {
@@ -72,7 +80,9 @@ export const imports: typeof english = {
     errors_other: '{{number}} erros',
     warnings_one: '{{number}} aviso',
     warnings_other: '{{number}} avisos',
-    line: 'Linha {{line}}',
+    lines_one: 'Linha {{named}}',
+    lines_other: 'Linhas {{named}}',
+    manyLines: 'Linhas {{named}} e mais {{more}}',
     onlyFirst: 'A lista traz só os primeiros {{number}}.',
   },
   questions: {
@@ -155,6 +165,7 @@ export const imports: typeof english = {
     undone: 'Esta importação foi desfeita. Para trazê-la de volta, importe o arquivo de novo.',
     open: { sales: 'Abrir o Painel', ledger: 'Abrir os lançamentos', invoice: 'Abrir as notas' },
     outsideFilter: 'O filtro está em {{range}} e deixa de fora dias desta importação.',
+    someCompanies: 'O filtro mostra só algumas empresas e pode deixar de fora parte desta importação.',
     showPeriod: 'Mostrar o período importado',
   },
   undo: {

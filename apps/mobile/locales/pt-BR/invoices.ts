@@ -68,6 +68,8 @@ export const invoices: typeof english = {
     timeline: 'Eventos',
     prices: 'Preços',
   },
+  itemCount_one: 'Ver o item',
+  itemCount_other: 'Ver {{count}} itens',
   correctionNotice: 'Carta de correção em vigor: {{text}}',
   priceRises_one: '{{number}} item mais caro que na última compra',
   priceRises_other: '{{number}} itens mais caros que na última compra',

@@ -46,6 +46,7 @@ export const ledger: typeof english = {
       debit: 'Diminui o resultado',
     },
     savedOutsideFilter: 'Salvo. Está fora das datas ou empresas do filtro',
+    openImport: 'Ver a importação',
     delete: 'Excluir lançamento',
     deleteQuestion: 'Excluir este lançamento?',
     deleted: 'Lançamento excluído',

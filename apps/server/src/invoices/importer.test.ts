@@ -63,6 +63,23 @@ describe('uploads', () => {
     expect((await listInvoices(admin)).summary).toMatchObject({ count: 3, purchases: { value: '414.40' } });
   });
 
+  test('a ZIP sent again counts its duplicates beside its bad file', async () => {
+    const { admin } = await createNetwork(server.url);
+    await admin.importFiles('invoice', fixture('month-from-accountant.zip'));
+    const { body } = await admin.upload('invoice', fixture('month-from-accountant.zip'));
+    expect(body).toMatchObject({ code: 'nfe_cut_off', rowsDuplicate: 4, rowsFailed: 1 });
+  });
+
+  test('the preview of an event names its invoice, but only to those who may see it', async () => {
+    const { admin, a, b } = await createNetwork(server.url);
+    await admin.importFiles('invoice', fixture('base.xml'));
+    const cancellation = eventFile(1);
+    const invoice = { companyId: a, number: '1', series: '1', issueDate: '2027-01-05', totalValue: '200.00' };
+    expect((await admin.preview('invoice', cancellation)).events).toMatchObject([{ kind: 'cancellation', invoice }]);
+    const ofB = await admin.addMember('controller', [b]);
+    expect((await ofB.preview('invoice', cancellation)).events).toMatchObject([{ invoice: null }]);
+  });
+
   test('with nothing to import, the answer names the first cause', async () => {
     const { admin } = await createNetwork(server.url);
     const { status, body } = await admin.upload('invoice', invoiceFile(1, { recipient: { cnpj: CNPJS.c } }));

@@ -8,6 +8,7 @@ import {
   type ErrorCode,
   type ImportProblem,
   type ImportTally,
+  type PreviewedEvent,
   type PreviewedInvoice,
 } from '@ffm/models';
 import { raiseImportFinished, raiseInvoiceAlerts, type AlertedInvoice } from '../alerts/raise';
@@ -19,7 +20,7 @@ import type { Writing } from '../workers/tasks';
 import { standingOf } from './copies';
 import { eventRow, findEvents } from './events';
 import { bucketOf, findCopies, settleInvoices, type InvoiceChange } from './store';
-import { repeats, Triage, type AcceptedInvoice } from './triage';
+import { repeats, Triage, type AcceptedEvent, type AcceptedInvoice } from './triage';
 import { readInvoiceUpload, type InvoiceUpload } from './upload';
 
 /** The accepted documents, duplicates included: they keep an invoice when the batch that first brought it is undone. */
@@ -70,13 +71,19 @@ function toPreviewed(triage: Triage, { uploaded, companyId, outcome }: AcceptedI
   return { ...fields, companyId, outcome, file: uploaded.file, status: triage.statusAfter(fields.accessKey) };
 }
 
+function toPreviewedEvent({ held: { accessKey, kind, text }, lead }: AcceptedEvent): PreviewedEvent {
+  if (!lead) return { accessKey, kind, text, invoice: null };
+  const { companyId, number, series, issuerName, issueDate, totalValue } = lead;
+  return { accessKey, kind, text, invoice: { companyId, number, series, issuerName, issueDate, totalValue } };
+}
+
 /** With nothing to import, the first cause is the answer. */
-function refuseUpload(errors: ImportProblem[]): ApiError {
+function refuseUpload(errors: ImportProblem[], { rowsDuplicate, rowsFailed }: ImportTally): ApiError {
   const [problem] = errors;
   if (!problem) return new ApiError('invoice_duplicate');
   const code = problem.code === 'xml_too_large' ? 'nfe_too_large' : problem.code;
   const { message, values } = problem;
-  const details = { message, values, problem, errors: errors.slice(0, MAX_LISTED_PROBLEMS) };
+  const details = { message, values, problem, rowsDuplicate, rowsFailed, errors: errors.slice(0, MAX_LISTED_PROBLEMS) };
   return new ApiError(code in errorCatalog ? (code as ErrorCode) : 'file_unusable', details);
 }
 
@@ -149,7 +156,7 @@ export const invoiceImporter: Importer<InvoicePayload> = {
     const triage = await Triage.of(db, scope, upload);
     const errors = [...upload.errors, ...triage.errors];
     const tally = tallyOf(triage, errors.length);
-    if (tally.rowsOk === 0) throw refuseUpload(errors);
+    if (tally.rowsOk === 0) throw refuseUpload(errors, tally);
 
     const warnings: ImportProblem[] = [
       ...triage.invoices.flatMap(({ uploaded, outcome }) => (outcome === 'duplicate' ? [] : uploaded.warnings)),
@@ -157,7 +164,9 @@ export const invoiceImporter: Importer<InvoicePayload> = {
     ];
     return {
       tally,
-      findings: { errors, warnings, invoices: triage.invoices.map((invoice) => toPreviewed(triage, invoice)) },
+      findings: {
+errors, warnings, invoices: triage.invoices.map((invoice) => toPreviewed(triage, invoice)),
+events: triage.events.filter(({ isDuplicate }) => !isDuplicate).map(toPreviewedEvent) },
       companyIds: [...triage.companyIds],
       payload: {
         invoices: triage.invoices.map(({ uploaded }) => uploaded),

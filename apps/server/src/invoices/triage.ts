@@ -1,9 +1,10 @@
 import {
   maskCnpj,
+  toMoney,
   unmaskCnpj,
   type ImportProblem,
   type InvoiceStatus,
-  type LocalDate,
+  type PreviewedEvent,
   type PreviewedInvoice,
 } from '@ffm/models';
 import { modelOfKey, refusalOf, type NfeRefusal } from '@ffm/nfe';
@@ -21,9 +22,7 @@ interface Company {
 }
 
 /** The copy that supplies an invoice's fields: the stored one, or one of this upload that outranks it. */
-interface Lead {
-  companyId: string;
-  issueDate: LocalDate;
+interface Lead extends NonNullable<PreviewedEvent['invoice']> {
   isTest: boolean;
   ownStatus: InvoiceStatus;
 }
@@ -71,8 +70,9 @@ export class Triage {
       .execute();
     const leads = new Map<string, Lead>();
     for (const [key, row] of await findInvoices(db, scope.networkId, keys)) {
-      const { company_id: companyId, issue_date: issueDate, own_status: ownStatus } = row;
-      leads.set(key, { companyId, issueDate, ownStatus, isTest: row.is_test === 1 });
+      const { company_id: companyId, issue_date: issueDate, issuer_name: issuerName, number, series } = row;
+      const heading = { companyId, number, series, issuerName, issueDate, totalValue: toMoney(row.total) };
+      leads.set(key, { ...heading, ownStatus: row.own_status, isTest: row.is_test === 1 });
     }
 
     const triage = new Triage(scope, companies, leads, await findEvents(db, scope.networkId, keys));
@@ -117,8 +117,7 @@ export class Triage {
     if (stored && !this.companyOf(stored)) return refusalOf('invoice_key_taken');
 
     const leads = !stored || standingOf(copy) > standingOf(stored);
-    const { issueDate, isTest, ownStatus } = copy;
-    const lead = leads ? { companyId: company.id, issueDate, isTest, ownStatus } : stored;
+    const lead = leads ? { ...copy, companyId: company.id } : stored;
     const held = this.eventsOf(copy.accessKey);
     const embedded = uploaded.events.map((event): HeldEvent => ({ ...event, reach: [company.id], isEmbedded: true }));
     const news = embedded.filter(

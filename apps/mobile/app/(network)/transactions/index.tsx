@@ -17,7 +17,7 @@ export default function TransactionsScreen(): ReactElement {
       title={t('menu.rows.transactions')}
       query={useTransactionList(narrowing)}
       toolbar={<TransactionFilters value={narrowing} onChange={setNarrowing} />}
-      header={(page) => page.count > 0 && <TransactionTotals page={page} />}
+      header={(page) => page.count > 0 && <TransactionTotals page={page} ofAccount={accountId !== undefined} />}
       items={({ items }) => items}
       keyOf={({ id }) => id}
       renderItem={(transaction) => <TransactionCard transaction={transaction} />}

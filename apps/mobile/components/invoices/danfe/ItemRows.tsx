@@ -109,7 +109,7 @@ export function StackedItem({ item }: { item: DanfeItem }): ReactElement {
           <AppText variant="small" figures style={styles.shrinking}>
             {`${item.quantity} ${item.unit} × ${item.unitPrice}`}
           </AppText>
-          <AppText variant="small" strong figures>
+          <AppText variant="small" strong figures style={styles.total}>
             {item.total}
           </AppText>
         </Row>
@@ -128,6 +128,7 @@ export function StackedItem({ item }: { item: DanfeItem }): ReactElement {
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: space.xs },
   stacked: { paddingVertical: space.sm },
+  total: { marginLeft: 'auto' },
   shrinking: { flexShrink: 1, minWidth: 0 },
   taxes: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.xs },
 });

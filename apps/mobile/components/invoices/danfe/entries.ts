@@ -28,6 +28,10 @@ export type SheetEntry =
   | { type: 'tableItem'; item: DanfeItem; columns: SizedColumn[] }
   | { type: 'stackedItem'; item: DanfeItem };
 
+export function isItemEntry({ type }: SheetEntry): boolean {
+  return type === 'headings' || type === 'tableItem' || type === 'stackedItem';
+}
+
 export interface SheetRoom {
   width: number;
   /** How much the user has enlarged text. */
