@@ -36,10 +36,12 @@ function bulkInserter(prepare: Prepare): InsertMany {
     for (const size of [ROWS_PER_INSERT, 1]) {
       if (rows.length - done < size) continue;
       const statement = prepare(head + Array(size).fill(tuple).join() + conflictClause(table, onConflict));
+      const values = Array<unknown>(size * columns.length);
       for (; done + size <= rows.length; done += size) {
-        const values: unknown[] = [];
-        for (const row of rows.slice(done, done + size)) for (const column of columns) values.push(row[column]);
-        statement.run(values);
+        let next = 0;
+        for (const row of rows.slice(done, done + size)) for (const column of columns) values[next++] = row[column];
+        // The driver reads arguments faster than the elements of an array.
+        statement.run(...values);
       }
     }
   };

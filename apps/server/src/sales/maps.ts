@@ -13,5 +13,12 @@ export function knownEntry<Key, Value>(map: Map<Key, Value>, key: Key): Value {
 }
 
 export function distinct<Item, Value>(items: Item[], valueOf: (item: Item) => Value): Value[] {
-  return [...new Set(items.map(valueOf))];
+  const values = new Set<Value>();
+  let last: Value | undefined;
+  for (const item of items) {
+    const value = valueOf(item);
+    // A file's sales come in runs of one company and day, and comparing is quicker than hashing.
+    if (value !== last || values.size === 0) values.add((last = value));
+  }
+  return [...values];
 }

@@ -8,6 +8,7 @@ import {
   type TableReading,
 } from '@ffm/models';
 import { localTimeOf } from '../../local-time';
+import { distinct } from '../../sales/maps';
 import type { ReadingContext } from '../context';
 import { Fault } from '../problems';
 import type { UploadReading } from '../readings';
@@ -41,8 +42,7 @@ const QUESTIONS = [
 export class TableReader {
   readonly numbers: NumberReader;
   private readonly dates: DateReader;
-  private readonly moments: Map<GridRow, [day: string, clock: string]>;
-  private readonly clockOf = remembering(readClock);
+  private readonly partsOf = remembering(splitMoment);
   /** An export that writes days as moments puts every one of them at midnight. */
   private readonly hasClockInDates: boolean;
   private readonly errors: ImportProblem[] = [];
@@ -60,13 +60,12 @@ export class TableReader {
       numberColumns.flatMap((column) => rows.map((row) => cellAt(row, column))),
       { chosen: chosen.numberFormat, remembered: remembered.numberFormat },
     );
-    this.moments = new Map(rows.map((row) => [row, splitMoment(this.text(row, 'date'))]));
-    const written = [...this.moments.values()];
+    const written = distinct(rows, (row) => this.text(row, 'date')).map(this.partsOf);
     this.dates = new DateReader(
       written.map(([day]) => day),
       { chosen: chosen.dateOrder, remembered: remembered.dateOrder },
     );
-    this.hasClockInDates = written.some(([, clock]) => clock !== '' && this.clockOf(clock)?.secondOfDay !== 0);
+    this.hasClockInDates = written.some(([, clock]) => clock !== '' && readClock(clock)?.secondOfDay !== 0);
     this.today = localTimeOf(Date.now(), context.timeZone).date;
     if (this.dates.doubt) this.warn(this.dates.doubt, null);
   }
@@ -92,12 +91,12 @@ export class TableReader {
 
   /** In the network's zone. */
   moment(row: GridRow): RowMoment | Fault {
-    const [day = '', clockInDate = ''] = this.moments.get(row) ?? [];
+    const [day, clockInDate] = this.partsOf(this.text(row, 'date'));
     const date = this.dates.date(day);
     if (date instanceof Fault) return date;
     const clockText = this.text(row, 'time') || (this.hasClockInDates ? clockInDate : '');
     if (clockText === '') return { date, secondOfDay: null };
-    const clock = this.clockOf(clockText);
+    const clock = readClock(clockText);
     if (!clock) return Fault.quoting('row_time_invalid', clockText);
     return inZone(date, clock, this.context.timeZone);
   }

@@ -1,4 +1,5 @@
 import { isValidCnpj, maskCnpj, unmaskCnpj } from '@ffm/models';
+import { entryOf } from '../../sales/maps';
 import { Fault } from '../problems';
 
 export interface KnownCompany {
@@ -34,9 +35,7 @@ export class CompanyFinder {
   }
 
   find(text: string): KnownCompany | Fault {
-    const found = this.byText.get(text) ?? this.resolve(text);
-    this.byText.set(text, found);
-    return found;
+    return entryOf(this.byText, text, () => this.resolve(text));
   }
 
   private resolve(text: string): KnownCompany | Fault {

@@ -9,6 +9,8 @@ const WEEKDAY =
   /^(dom|seg|ter|qua|qui|sex|sab|sun|mon|tue|wed|thu|fri|sat)[a-z-]*[.,]* | \(?(dom|seg|ter|qua|qui|sex|sab)[a-z.-]*\)?$/;
 const CLOCK =
   /^(\d{1,2})(?:[:h.](\d{2})(?:(?:[:.]|m|min)(?:(\d{2})(?:[.,]\d+)?s?)?)?|h)? ?h?s? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt|brt)? ?(?:([+-]\d{2}):?(\d{2})?)?$/i;
+/** What nearly every till writes, and far quicker to read than `CLOCK`. */
+const PLAIN_CLOCK = /^(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d)?$/;
 const DATE_THEN_CLOCK = /^(.{6,}?)(?:T|,? (?:(?:-|[aà]s|at) )?)(\d{1,2}[:h].*)$/i;
 
 const SECONDS_IN_DAY = 86_400;
@@ -23,6 +25,10 @@ export interface Clock {
 
 /** Null where the text is no time of day. Takes the time out of a full date and time. */
 export function readClock(text: string): Clock | null {
+  if (PLAIN_CLOCK.test(text)) {
+    const secondOfDay = Number(text.slice(0, 2)) * 3600 + Number(text.slice(3, 5)) * 60 + Number(text.slice(6));
+    return { secondOfDay, offsetMinutes: null };
+  }
   // "0.30" is a time typed with a point, and any other fraction is a spreadsheet's part of a day.
   if (/^0(,\d+|\.(\d|\d{3,}))$/.test(text)) return clockOfDayFraction(text.slice(2));
   const spaced = /^\d{3,6}$/.test(text) ? text.replace(/^(\d{1,2})(\d{2})(\d{2})?$/, '$1:$2:$3') : text;

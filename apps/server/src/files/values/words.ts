@@ -12,8 +12,9 @@ function meaningOf<Meaning>(rules: Rules<Meaning>, text: string): Meaning | unde
 export function remembering<Result>(read: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>();
   return (text) => {
-    if (!results.has(text)) results.set(text, read(text));
-    return results.get(text) as Result;
+    let result = results.get(text);
+    if (result === undefined && !results.has(text)) results.set(text, (result = read(text)));
+    return result as Result;
   };
 }
 
