@@ -16,6 +16,10 @@ async function bundleServer() {
     outExtension: { '.js': '.mjs' },
     bundle: true,
     splitting: true,
+    // Every thread keeps the source in memory. Names stay, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'external',
     format: 'esm',
     platform: 'node',
     target: 'node20',

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import isUtf8 from 'isutf8';
 import { SaxesParser } from 'saxes';
 import { Refused } from './refusal';

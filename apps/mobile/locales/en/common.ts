@@ -92,6 +92,7 @@ export const common = {
     too_many_requests: 'Too many requests. Try again in a minute',
     internal: 'Something went wrong on the server. Try again',
     database_unavailable: 'The database is not answering. Try again',
+    out_of_memory: 'The server ran out of memory and saved nothing. Try again, or send less at a time',
     disk_full: "The server's disk is full. Nothing was saved",
   },
 };

@@ -94,6 +94,7 @@ export const common: typeof english = {
     too_many_requests: 'Muitas solicitações. Tente de novo em um minuto',
     internal: 'Algo deu errado no servidor. Tente de novo',
     database_unavailable: 'O banco de dados não responde. Tente de novo',
+    out_of_memory: 'O servidor ficou sem memória e nada foi salvo. Tente de novo ou envie menos de cada vez',
     disk_full: 'O disco do servidor está cheio. Nada foi salvo',
   },
 };

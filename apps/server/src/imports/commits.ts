@@ -1,12 +1,11 @@
-import { deserialize } from 'node:v8';
 import type { ImportBatch } from '@ffm/models';
 import { rememberChoices } from '../files/remembered-choices';
 import { ApiError } from '../http/api-error';
 import { seesAll, type Scope } from '../http/scope';
 import { defineWrite } from '../workers/tasks';
 import { findBatch, tallyColumns } from './batches';
-import type { PendingImport } from './importer';
 import { importerFor } from './importers';
+import { unpackPending } from './pending';
 
 interface BatchRequest {
   scope: Scope;
@@ -35,7 +34,7 @@ export const commitBatch = defineWrite(
       companyIds.map((companyId) => ({ network_id: scope.networkId, batch_id: batchId, company_id: companyId })),
     );
 
-    const { payload, choices } = deserialize(stored.payload) as PendingImport;
+    const { payload, choices } = unpackPending(stored.payload);
     if (batch.kind !== 'invoice') await rememberChoices(writing, scope, batch.kind, choices);
     const tally = await importerFor(batch.kind).commit(writing, scope, {
       batchId,

@@ -1,12 +1,12 @@
-import { serialize } from 'node:v8';
 import { MAX_LISTED_PROBLEMS, type ImportBatch, type ImportKind, type ImportPreview } from '@ffm/models';
 import { ApiError } from '../http/api-error';
 import { seesAll, type Scope } from '../http/scope';
 import { newId } from '../ids';
 import { defineRead, defineWrite, type RunTask } from '../workers/tasks';
 import { findBatch, tallyColumns } from './batches';
-import type { Inspection, PendingImport, Upload } from './importer';
+import type { Inspection, Upload } from './importer';
 import { importerFor } from './importers';
+import { packPending } from './pending';
 
 const PREVIEW_LIFETIME_MS = 2 * 60 * 60 * 1000;
 const MAX_OPEN_PREVIEWS = 20;
@@ -22,8 +22,7 @@ const inspectUpload = defineRead(
     const choices = (upload.choices ?? []).filter(({ signature }) =>
       findings.tables?.some((table) => table.signature === signature),
     );
-    const pending: PendingImport = { payload, choices };
-    return { ...rest, findings: { ...findings, errors, warnings }, payload: serialize(pending) };
+    return { ...rest, findings: { ...findings, errors, warnings }, payload: packPending({ payload, choices }) };
   },
 );
 
@@ -81,9 +80,11 @@ export async function previewUpload(run: RunTask, scope: Scope, upload: Upload):
   const [first] = upload.files;
   if (!first) throw new ApiError('no_file');
   if (upload.companyId && !seesAll(scope, [upload.companyId])) throw new ApiError('not_found');
-  const { findings, ...inspection } = await run(inspectUpload, { scope, upload });
+  const handOver = upload.files.map(({ bytes }) => bytes);
+  const { findings, ...inspection } = await run(inspectUpload, { scope, upload }, { handOver });
   const described = { kind: upload.kind, fileName: first.name, fileCount: upload.files.length };
-  return { ...(await run(savePreview, { scope, ...described, ...inspection })), ...findings };
+  const batch = await run(savePreview, { scope, ...described, ...inspection }, { handOver: [inspection.payload] });
+  return { ...batch, ...findings };
 }
 
 export const dropStalePreviews = defineWrite('imports.dropStalePreviews', async ({ tx, now }, _input: object) => {

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { MAX_UPLOAD_BYTES, MAX_UPLOAD_FILES, uploadFieldsSchema } from '@ffm/models';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -17,15 +16,21 @@ const limits = {
 async function readParts(request: FastifyRequest): Promise<{ fields: Map<string, unknown>; files: UploadedFile[] }> {
   const fields = new Map<string, unknown>();
   const files: UploadedFile[] = [];
+  // One block for all the files, so that each byte is held once. The part that is never filled takes no memory.
+  const block = Buffer.alloc(Number(request.headers['content-length'] ?? MAX_UPLOAD_BYTES));
   let size = 0;
   for await (const part of request.parts({ limits })) {
     if (part.type === 'field') {
       if (part.value !== '') fields.set(part.fieldname, part.value);
       continue;
     }
-    const bytes = await buffer(part.file);
-    size += bytes.length;
+    const start = size;
+    for await (const chunk of part.file as AsyncIterable<Buffer>) {
+      chunk.copy(block, size);
+      size += chunk.length;
+    }
     if (part.file.truncated || size > MAX_UPLOAD_BYTES) throw new ApiError('upload_too_large');
+    const bytes = block.subarray(start, size);
     files.push({ name: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(-MAX_NAME_LENGTH) || 'file', bytes });
   }
   return { fields, files };

@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import type { Services } from '../services';
 import { isLoopback } from '../settings';
 import type { Letter } from './letters';
@@ -13,6 +12,8 @@ export async function sendMail(
 ): Promise<boolean> {
   if (!mail) return false;
   try {
+    // Loaded on first use, to keep it out of the memory of the threads that never send mail.
+    const { createTransport } = await import('nodemailer');
     const transport = createTransport({
       url: mail.smtpUrl,
       // Every letter holds a secret link, so it never crosses a network in the clear.

@@ -1,3 +1,4 @@
+import type { ResourceLimits } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import { openEngine, type DatabaseLocation } from '../database/open';
 import type { EventBus } from '../events';
@@ -5,7 +6,7 @@ import { ApiError } from '../http/api-error';
 import { performTask, type RunTask, type TaskReply, type TaskRequest } from './tasks';
 
 interface Lane {
-  send(request: TaskRequest): Promise<TaskReply>;
+  send(request: TaskRequest, transferList: ArrayBuffer[]): Promise<TaskReply>;
   close(): Promise<void>;
 }
 
@@ -18,17 +19,31 @@ export interface TaskRunner {
   close(): Promise<void>;
 }
 
+/** The largest uploads that the limits allow fit well within this. */
+const HEAP_LIMITS: ResourceLimits = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 12 };
+
+/** The thread has ended, which rolls back its transactions, and the pool starts another. */
+function refuseIfOutOfMemory(error: NodeJS.ErrnoException): TaskReply {
+  if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+  return { refusal: 'out_of_memory', details: {} };
+}
+
 function threadLane(workerFile: URL, setup: LaneSetup): Lane {
   const pool = new Piscina({
     filename: workerFile.href,
     workerData: setup,
     atomics: 'disabled',
-    // The writer interleaves transactions on PostgreSQL. Readers are let go when idle, with the memory of their files.
+    resourceLimits: HEAP_LIMITS,
+    // The writer interleaves transactions on PostgreSQL. Uploads take turns in one reader, so that their memory never
+    // adds up, and the reader is let go when idle.
     ...(setup.readOnly
-      ? { minThreads: 0, maxThreads: 2, idleTimeout: 60_000 }
+      ? { minThreads: 0, maxThreads: 1, idleTimeout: 60_000 }
       : { minThreads: 1, maxThreads: 1, concurrentTasksPerWorker: 64 }),
   });
-  return { send: (request) => pool.run(request), close: () => pool.close() };
+  return {
+    send: (request, transferList) => pool.run(request, { transferList }).catch(refuseIfOutOfMemory),
+    close: () => pool.close(),
+  };
 }
 
 function inlineLane(setup: LaneSetup): Lane {
@@ -45,8 +60,9 @@ export function createTaskRunner(location: DatabaseLocation, events: EventBus, w
   const lanes = { writing: laneFor(false), reading: laneFor(true) };
 
   return {
-    async run(task, input) {
-      const reply = await lanes[task.thread].send({ name: task.name, input });
+    async run(task, input, { handOver = [] } = {}) {
+      const buffers = new Set(handOver.map(({ buffer }) => buffer as ArrayBuffer));
+      const reply = await lanes[task.thread].send({ name: task.name, input }, [...buffers]);
       if ('refusal' in reply) throw new ApiError(reply.refusal, reply.details);
       for (const event of reply.undelivered) events.emit('event', event);
       return reply.result as never;

@@ -17,7 +17,12 @@ export interface Task<Input, Result> {
   perform(engine: Engine, input: Input): Promise<{ result: Result; undelivered: ServerEvent[] }>;
 }
 
-export type RunTask = <Input, Result>(task: Task<Input, Result>, input: Input) => Promise<Result>;
+interface RunOptions {
+  /** Bytes of the input that move to the task's thread instead of being copied, with all that shares their buffer. */
+  handOver?: Uint8Array[];
+}
+
+export type RunTask = <Input, Result>(task: Task<Input, Result>, input: Input, options?: RunOptions) => Promise<Result>;
 
 export interface TaskRequest {
   name: string;

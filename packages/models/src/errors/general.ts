@@ -12,5 +12,6 @@ export const generalErrors = {
   too_many_requests: [429, 'Too many requests. Try again in a minute'],
   internal: [500, 'Something went wrong on the server'],
   database_unavailable: [503, 'The database is not answering. Try again'],
+  out_of_memory: [503, 'The server ran out of memory and saved nothing. Try again, or send less at a time'],
   disk_full: [507, "The server's disk is full. Nothing was saved"],
 } as const;
