@@ -1,7 +1,7 @@
 import type { Db } from '../database/schema';
 
 /** A company with a row in any of these has history, so it is deactivated instead of deleted. */
-const HISTORY_TABLES = ['sales_days', 'invoices', 'ledger_entries', 'delivery_orders'] as const;
+const HISTORY_TABLES = ['sales_days', 'invoice_copies', 'ledger_entries', 'delivery_orders'] as const;
 
 export async function companyHasData(db: Db, networkId: string, companyId: string): Promise<boolean> {
   for (const table of HISTORY_TABLES) {

@@ -1,4 +1,4 @@
-import { toMoney } from '@ffm/models';
+import { completeCnpj, toMoney } from '@ffm/models';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { CNPJS, createNetwork } from '../../test/client';
@@ -79,6 +79,40 @@ describe('the list', () => {
     }
     await expect(listInvoices(manager, { companyIds: network.a })).rejects.toThrow('403');
   });
+});
+
+test('a search pages and sums alike whether it matches few of the invoices or most', async () => {
+  const { admin } = await createNetwork(server.url);
+  const issuers = [
+    { cnpj: '00000000E08G12', name: 'Rare Mill 7' },
+    { cnpj: completeCnpj('700000010001'), name: 'Common Mill' },
+    { cnpj: completeCnpj('700000020001'), name: 'Common Farm' },
+  ];
+  const invoices = Array.from({ length: 1100 }, (_, index) => ({
+    number: index + 1,
+    issuer: issuers[index % 200 === 0 ? 0 : 1 + Number(index % 7 < 3)],
+    items: [{ code: '1', description: 'Item', quantity: '1', unitPrice: `${index + 1}.00` }],
+  }));
+  await admin.importFiles(
+    'invoice',
+    invoices.map(({ number, ...details }) => invoiceFile(number, details)),
+  );
+
+  for (const search of ['rare', 'farm', 'mill', 'common', 'm', '7']) {
+    const expected = invoices
+      .filter(({ number, issuer }) => issuer.name.toLowerCase().includes(search) || String(number) === search)
+      .map(({ number }) => number)
+      .reverse();
+    const pages = [await listInvoices(admin, { search, limit: 200 })];
+    while (pages.at(-1).nextCursor) {
+      pages.push(await listInvoices(admin, { search, limit: 200, cursor: pages.at(-1).nextCursor }));
+    }
+    expect(pages.flatMap(numbersIn)).toEqual(expected);
+    expect(pages[0].summary.purchases).toMatchObject({
+      count: expected.length,
+      value: toMoney(expected.reduce((sum, number) => sum + number * 100, 0)),
+    });
+  }
 });
 
 test('the price check shows the last price paid to that supplier, for that code and unit, within the scope', async () => {

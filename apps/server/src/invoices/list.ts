@@ -1,10 +1,12 @@
-import { toMoney, type InvoiceListItem, type InvoicePage, type InvoiceStatus } from '@ffm/models';
+import { toMoney, type InvoiceListItem, type InvoicePage, type InvoiceStatus, type InvoiceSummary } from '@ffm/models';
 import type { Db } from '../database/schema';
 import { pageOf, readCursor } from '../http/paging';
 import type { Filter } from '../http/scope';
-import { searchInvoices, type InvoiceQuery } from './search';
+import { searchInvoices, type InvoiceQuery, type InvoiceSearch } from './search';
 import type { InvoiceRow } from './store';
-import { amountSums, readTotals, toSummary, type BucketSums } from './totals';
+import { amountSums, negated, readTotals, toSummary, type BucketSums } from './totals';
+
+const FEW_MATCHES = 1000;
 
 export interface ListOptions {
   search?: string;
@@ -52,30 +54,48 @@ function newest(query: InvoiceQuery, count: number): InvoiceQuery {
   return query.orderBy('issue_date', 'desc').orderBy('issue_order', 'desc').orderBy('id', 'desc').limit(count);
 }
 
+/** A search that matches most invoices is summed as the stored totals less what it leaves out. */
+async function summaryOf(
+  db: Db,
+  filter: Filter,
+  status?: InvoiceStatus,
+  search?: InvoiceSearch,
+): Promise<InvoiceSummary> {
+  if (!search) return toSummary(await readTotals(db, filter, status));
+  const sumsIn = (source: InvoiceQuery): Promise<BucketSums[]> => sumsOf(within(source, filter, status));
+  const byIssuer = search.ofOtherIssuers
+    ? [...(await readTotals(db, filter, status)), ...(await sumsIn(search.ofOtherIssuers)).map(negated)]
+    : await sumsIn(search.byIssuer);
+  return toSummary([...byIssuer, ...(await sumsIn(search.byCodeAlone))]);
+}
+
+async function idsOf(query: InvoiceQuery): Promise<string[]> {
+  return (await query.select('id').execute()).map(({ id }) => id);
+}
+
+/** Ids among which are the newest `count` matches. Reading in the list's order is quick only where matches are common. */
+async function candidatesIn(matches: InvoiceQuery, count: number): Promise<string[]> {
+  const some = await idsOf(matches.limit(FEW_MATCHES + 1));
+  return some.length <= FEW_MATCHES ? some : idsOf(newest(matches, count));
+}
+
 export async function listInvoices(db: Db, filter: Filter, options: ListOptions): Promise<InvoicePage> {
   const { status, cursor, limit } = options;
-  const search = options.search?.trim();
+  const text = options.search?.trim();
   const after = cursor ? readCursor(cursor, ['text', 'text', 'text']) : undefined;
-  const invoices = db.selectFrom('invoices');
-  const sources = search
-    ? await searchInvoices(db, filter.networkId, search)
-    : [invoices.where('network_id', '=', filter.networkId)];
-  const parts = sources.map((source) => within(source, filter, status, after));
-
-  const sums = (): Promise<BucketSums[][]> =>
-    Promise.all(search ? parts.map(sumsOf) : [readTotals(db, filter, status)]);
-  const summary = after ? null : toSummary((await sums()).flat());
+  const search = text ? await searchInvoices(db, filter.networkId, text) : undefined;
+  const summary = after ? null : await summaryOf(db, filter, status, search);
   if (summary?.count === 0) return { items: [], nextCursor: null, summary };
 
-  // Ids first, so that only the rows of the page are read whole.
-  const candidates = await Promise.all(
-    parts.map((part) =>
-      newest(part, limit + 1)
-        .select('id')
-        .execute(),
-    ),
-  );
-  const ids = candidates.flat().map(({ id }) => id);
+  // Ids first, so that few rows are read whole.
+  const invoices = db.selectFrom('invoices');
+  const listed = (source: InvoiceQuery): InvoiceQuery => within(source, filter, status, after);
+  const ids = search
+    ? [
+        ...(await candidatesIn(listed(search.byIssuer), limit + 1)),
+        ...(await idsOf(newest(listed(search.byCodeAlone), limit + 1))),
+      ]
+    : await idsOf(newest(listed(invoices.where('network_id', '=', filter.networkId)), limit + 1));
   const found = await newest(invoices.where('id', 'in', ids), limit + 1)
     .selectAll()
     .execute();

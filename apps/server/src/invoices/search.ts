@@ -10,7 +10,7 @@ const MIN_CNPJ_PART = 5;
 const MIN_KEY_PART = 10;
 
 /** Names every bucket, because the index by issuer starts with that column. */
-export function invoicesOfIssuers(db: Db, networkId: string, issuerIds: string[]): InvoiceQuery {
+function invoicesOfIssuers(db: Db, networkId: string, issuerIds: string[]): InvoiceQuery {
   return db
     .selectFrom('invoices')
     .where('network_id', '=', networkId)
@@ -18,11 +18,16 @@ export function invoicesOfIssuers(db: Db, networkId: string, issuerIds: string[]
     .where('issuer_id', 'in', issuerIds);
 }
 
-async function findIssuers(db: Db, networkId: string, words: string[], code: string): Promise<string[]> {
-  const issuers = await db
-    .selectFrom('invoice_issuers')
-    .select('id')
-    .where('network_id', '=', networkId)
+interface IssuerMatch {
+  ids: string[];
+  /** The rest of the network's issuers, where they have fewer invoices than those that match. */
+  restIfFewer?: string[];
+}
+
+async function findIssuers(db: Db, networkId: string, words: string[], code: string): Promise<IssuerMatch> {
+  const issuers = db.selectFrom('invoice_issuers').where('network_id', '=', networkId);
+  const matching = await issuers
+    .select(['id', 'invoice_count'])
     .where((is) =>
       is.or([
         ...(words.length > 0 ? [is.and(words.map((word) => is('folded_name', 'like', `%${word}%`)))] : []),
@@ -30,7 +35,14 @@ async function findIssuers(db: Db, networkId: string, words: string[], code: str
       ]),
     )
     .execute();
-  return issuers.map(({ id }) => id);
+  const ids = matching.map(({ id }) => id);
+  const matched = matching.reduce((sum, issuer) => sum + issuer.invoice_count, 0);
+  const { all } = await issuers
+    .select(({ fn }) => fn.sum<number | null>('invoice_count').as('all'))
+    .executeTakeFirstOrThrow();
+  if (2 * matched <= (all ?? 0)) return { ids };
+  const rest = await issuers.select('id').where('id', 'not in', ids).execute();
+  return { ids, restIfFewer: rest.map(({ id }) => id) };
 }
 
 function invoicesWithCode(db: Db, networkId: string, code: string): InvoiceQuery | undefined {
@@ -41,20 +53,27 @@ function invoicesWithCode(db: Db, networkId: string, code: string): InvoiceQuery
   return undefined;
 }
 
-/**
- * Matches every word in the issuer's name, part of its CNPJ, the whole number, or part of the key.
- * Answers queries that share no invoice, since each can then use its own index.
- */
-export async function searchInvoices(db: Db, networkId: string, search: string): Promise<InvoiceQuery[]> {
+/** Queries that share no invoice, since each can then use its own index. */
+export interface InvoiceSearch {
+  byIssuer: InvoiceQuery;
+  byCodeAlone: InvoiceQuery;
+  /** All that `byIssuer` leaves out, where that is the smaller part. */
+  ofOtherIssuers?: InvoiceQuery;
+}
+
+/** Matches every word in the issuer's name, part of its CNPJ, the whole number, or part of the key. */
+export async function searchInvoices(db: Db, networkId: string, search: string): Promise<InvoiceSearch> {
   // Only letters and digits are kept, so nothing typed can act as a wildcard.
   const words = foldText(search).match(/[\p{L}\p{N}]+/gu) ?? [];
   const unmasked = unmaskCnpj(search);
   const code = /^[0-9A-Z]+$/.test(unmasked) && /\d/.test(unmasked) ? unmasked : '';
 
-  const issuerIds = await findIssuers(db, networkId, words, code);
+  const { ids: issuerIds, restIfFewer } = await findIssuers(db, networkId, words, code);
   const coded = (await invoicesWithCode(db, networkId, code)?.select('id').execute()) ?? [];
   const codedIds = coded.map(({ id }) => id);
-  const others = db.selectFrom('invoices').where('id', 'in', codedIds).where('issuer_id', 'not in', issuerIds);
-  // A page of no issuer's invoices would read the whole range to find nothing.
-  return issuerIds.length > 0 ? [invoicesOfIssuers(db, networkId, issuerIds), others] : [others];
+  return {
+    byIssuer: invoicesOfIssuers(db, networkId, issuerIds),
+    byCodeAlone: db.selectFrom('invoices').where('id', 'in', codedIds).where('issuer_id', 'not in', issuerIds),
+    ofOtherIssuers: restIfFewer && invoicesOfIssuers(db, networkId, restIfFewer),
+  };
 }

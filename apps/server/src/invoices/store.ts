@@ -5,7 +5,6 @@ import { newId } from '../ids';
 import type { Writing } from '../workers/tasks';
 import { describeCopy, readStoredXml, shortHash, type InvoiceCopy } from './copies';
 import { appliesTo, findEvents, statusOf, type StoredEvent } from './events';
-import { invoicesOfIssuers } from './search';
 import { TAX_COLUMNS, updateTotals, type Amounts } from './totals';
 
 export type InvoiceRow = Tables['invoices'];
@@ -166,19 +165,17 @@ async function updateIssuers(
   added: InvoiceRow[],
   removed: InvoiceRow[],
 ): Promise<void> {
-  const issuers = [...groupBy(added, (row) => row.issuer_id)].map(([id, [row]]) => ({
-    id,
-    network_id: networkId,
-    cnpj: row.issuer_cnpj,
-    folded_name: foldText(row.issuer_name),
-  }));
-  await insertMany('invoice_issuers', issuers, { key: ['network_id', 'id'] });
-
-  const candidates = removed.map((row) => row.issuer_id);
-  await tx
-    .deleteFrom('invoice_issuers')
-    .where('network_id', '=', networkId)
-    .where('id', 'in', candidates)
-    .where('id', 'not in', invoicesOfIssuers(tx, networkId, candidates).select('issuer_id'))
-    .execute();
+  const countsOf = (rows: InvoiceRow[], sign: 1 | -1): Tables['invoice_issuers'][] =>
+    [...groupBy(rows, (row) => row.issuer_id)].map(([id, own]) => ({
+      id,
+      network_id: networkId,
+      cnpj: own[0].issuer_cnpj,
+      folded_name: foldText(own[0].issuer_name),
+      invoice_count: sign * own.length,
+    }));
+  for (const counts of [countsOf(added, 1), countsOf(removed, -1)]) {
+    await insertMany('invoice_issuers', counts, { key: ['network_id', 'id'], add: ['invoice_count'] });
+  }
+  if (removed.length === 0) return;
+  await tx.deleteFrom('invoice_issuers').where('network_id', '=', networkId).where('invoice_count', '=', 0).execute();
 }

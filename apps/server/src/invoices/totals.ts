@@ -94,6 +94,11 @@ export async function readTotals(db: Db, filter: Filter, status: InvoiceStatus |
   return query.execute();
 }
 
+export function negated(sums: BucketSums): BucketSums {
+  const amounts = Object.fromEntries(AMOUNT_COLUMNS.map((column) => [column, -sums[column]])) as Amounts;
+  return { ...amounts, bucket: sums.bucket, count: -sums.count };
+}
+
 export function toSummary(sums: BucketSums[]): InvoiceSummary {
   const sumOf = (bucket: InvoiceBucket, column: InvoiceAmountColumn | 'count'): number =>
     sums.reduce((sum, row) => sum + (row.bucket === bucket ? row[column] : 0), 0);

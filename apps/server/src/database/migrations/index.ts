@@ -9,6 +9,7 @@ import { createDeliveryTables } from './0007-delivery';
 import { createFileLayoutTables } from './0008-file-layouts';
 import { addYearSheets } from './0009-sales-years';
 import { packLedgerTotals } from './0010-ledger-sheets';
+import { countInvoicesOfIssuers } from './0011-invoice-counts';
 
 /** Applied in the order of their names. A released one never changes. */
 export const schemaChanges: Record<string, SchemaChange> = {
@@ -22,4 +23,5 @@ export const schemaChanges: Record<string, SchemaChange> = {
   '0008-file-layouts': createFileLayoutTables,
   '0009-sales-years': addYearSheets,
   '0010-ledger-sheets': packLedgerTotals,
+  '0011-invoice-counts': countInvoicesOfIssuers,
 };

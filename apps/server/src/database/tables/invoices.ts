@@ -39,7 +39,7 @@ export interface InvoiceTables {
     protocol_number: string | null;
   };
   /** Each name under which a supplier has issued. A search reads these instead of every invoice. */
-  invoice_issuers: { id: string; network_id: string; cnpj: string; folded_name: string };
+  invoice_issuers: { id: string; network_id: string; cnpj: string; folded_name: string; invoice_count: number };
   invoices: Record<InvoiceAmountColumn, Centavos> & {
     id: string;
     network_id: string;
