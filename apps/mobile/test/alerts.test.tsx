@@ -1,5 +1,5 @@
 import { dashboardEndpoints, deviceEndpoints, notificationEndpoints } from '@ffm/models';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 import { signOut } from '@/services/core/session';
 import { createScriptedGateway } from '@/services/push/scriptedGateway';
@@ -27,7 +27,7 @@ async function openLive(path = '/more') {
 }
 
 async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await forgetMemory();
   AppState.currentState = 'background';
 }

@@ -1,5 +1,5 @@
 import type { Network } from '@ffm/models';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { beginSession } from '@/services/core/session';
 import { issueTokens } from './fakes/session';
@@ -13,7 +13,7 @@ export async function passTime(ms = 50) {
 
 /** Starts the whole app at a path, from what the device has stored. */
 export async function launchApp(path = '/') {
-  cleanup();
+  await cleanupAsync();
   await forgetMemory();
   const now = Date.now();
   const app = renderRouter('./app', { initialUrl: path });

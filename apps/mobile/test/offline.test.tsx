@@ -94,6 +94,8 @@ test('the cache keeps the newest answers that fit', async () => {
 
 test('a damaged cache is discarded', async () => {
   await AsyncStorage.setItem(CACHE_KEY, '{"clientState":');
+  const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')].map((spy) => spy.mockImplementation());
   await launchApp();
+  for (const spy of complaints) spy.mockRestore();
   expect(total()).toHaveTextContent('R$ 200.00');
 });
