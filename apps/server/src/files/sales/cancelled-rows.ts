@@ -1,8 +1,8 @@
-import { codeKeyOf, groupBy, type CancellationMode } from '@ffm/models';
+import { groupBy, type CancellationMode } from '@ffm/models';
 import { entryOf } from '../../sales/maps';
 import { Fault } from '../problems';
 import type { SaleRow } from './rows';
-import { amountOf, numberOf, rowsWith, type Ticket } from './tickets';
+import { amountOf, namesakesOf, numberOf, rowsWith, type Ticket } from './tickets';
 import { hasOneAmount } from './totals-mode';
 
 // A statement lists a cancelled sale twice: as approved, and again as cancelled. A till lists an item or a payment that
@@ -20,8 +20,8 @@ interface Repeat {
  * Answers the mode that it went by, or null where none mattered.
  */
 export function applyCancelledRows(tickets: Ticket[], mode: CancellationMode | undefined): CancellationMode | null {
-  const sound = tickets.filter(([{ fault, saleId }]) => !fault && saleId !== null);
-  const repeats = [...sound.flatMap(repeatsWithin), ...repeatsAcross(sound)];
+  const sound = tickets.filter((ticket) => !ticket[0].fault && ticket[0].saleId !== null);
+  const repeats = [...sound.filter((ticket) => ticket.length > 1).flatMap(repeatsWithin), ...repeatsAcross(sound)];
   for (const { live, cancelling, evidence } of repeats) {
     if (evidence === 'open' && !mode) {
       for (const row of [...live, ...cancelling]) row.fault = new Fault('row_cancellation_ambiguous');
@@ -36,7 +36,7 @@ export function applyCancelledRows(tickets: Ticket[], mode: CancellationMode | u
 }
 
 function repeatsWithin(ticket: Ticket): Repeat[] {
-  if (ticket.length === 1 || !ticket.some(({ status }) => status === 'cancelled')) return [];
+  if (!ticket.some(({ status }) => status === 'cancelled')) return [];
   const live = rowsWith('live', ticket);
   const lastLive = live.at(-1);
   if (!lastLive) return [];
@@ -92,9 +92,7 @@ function repeatsAcross(tickets: Ticket[]): Repeat[] {
   if (cancellations.length === 0) return [];
   const isLiveSale = (ticket: Ticket): boolean =>
     ticket.every(({ status, amount }) => status === 'live' && amount >= 0);
-  const ids = new Set(cancellations.map(([{ saleId }]) => codeKeyOf(saleId ?? '')));
-  const namesakes = tickets.filter((ticket) => ids.has(codeKeyOf(ticket[0].saleId ?? '')) && isLiveSale(ticket));
-  const salesByNumber = groupBy(namesakes, numberOf);
+  const salesByNumber = groupBy(namesakesOf(cancellations, tickets).filter(isLiveSale), numberOf);
   const restartsNumbers = (): boolean => {
     const sales = tickets.filter(isLiveSale);
     return new Set(sales.map(numberOf)).size < sales.length;

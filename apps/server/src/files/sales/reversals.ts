@@ -1,5 +1,5 @@
 import { groupBy } from '@ffm/models';
-import { amountOf, numberOf, rowsWith, type Ticket } from './tickets';
+import { amountOf, namesakesOf, numberOf, rowsWith, type Ticket } from './tickets';
 
 /**
  * A file may mark a sale as reversed and also list the money going back, with no id or one of its own. The two are
@@ -10,7 +10,7 @@ export function pairReversals(tickets: Ticket[]): void {
   if (reversed.length === 0) return;
   const refunds = tickets.filter(([{ amount, status, fault }]) => amount < 0 && status === 'live' && !fault);
   if (refunds.length === 0) return;
-  const saleNumbers = numbersOf(tickets.filter(([{ amount }]) => amount >= 0));
+  const saleNumbers = numbersOf(namesakesOf(refunds, tickets).filter(([{ amount }]) => amount >= 0));
   const refundNumbers = numbersOf(refunds);
   const unpaired = groupBy(refunds.filter((refund) => !saleNumbers.has(numberOf(refund))).sort(byDate), likenessOf);
 

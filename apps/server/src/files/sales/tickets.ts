@@ -24,6 +24,13 @@ export function numberOf([first]: Ticket): string {
   return identityOf(first, first.companyId, '');
 }
 
+/** The tickets that share an id with one of the few, which is cheaper to find than a whole number. */
+export function namesakesOf(few: Ticket[], tickets: Ticket[]): Ticket[] {
+  const idOf = (ticket: Ticket): string => codeKeyOf(ticket[0].saleId ?? '');
+  const ids = new Set(few.map(idOf));
+  return tickets.filter((ticket) => ids.has(idOf(ticket)));
+}
+
 function append<Value>(lists: Map<string, [Value, ...Value[]]>, key: string, value: Value): void {
   const list = lists.get(key);
   if (list) list.push(value);

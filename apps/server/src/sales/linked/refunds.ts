@@ -34,23 +34,17 @@ export async function cancelRefunds(
   networkId: string,
   files: SalesFile[],
 ): Promise<{ offers: FileOffer[]; warnings: ImportProblem[] }> {
-  const listed = listNumbered(files);
-  const sales = listed.filter(({ total }) => total >= 0);
+  const listed = listNumbered(files, (sale) => sale.cancelled || totalOf(sale) < 0);
+  const cancellations = listed.filter(({ total }) => total >= 0);
   const refunds = [
-    ...listed.filter(({ sale, total }) => total < 0 && !sale.cancelled),
-    ...(await findStoredRefunds(
-      db,
-      networkId,
-      sales.filter(({ sale }) => sale.cancelled),
-    )),
+    ...listed.filter(({ sale }) => !sale.cancelled),
+    ...(await findStoredRefunds(db, networkId, cancellations)),
   ];
   if (refunds.length === 0) return { offers: [], warnings: [] };
 
-  const ids = new Set(refunds.map(idOf));
-  const uploaded = groupBy(
-    sales.filter((sale) => ids.has(idOf(sale))),
-    keyOf,
-  );
+  const ids = new Set(refunds.map(({ sale }) => idOf(sale)));
+  const namesakes = listNumbered(files, (sale) => ids.has(idOf(sale)) && totalOf(sale) >= 0);
+  const uploaded = groupBy(namesakes, keyOf);
   const stored = await searchClaims(
     db,
     networkId,
@@ -84,15 +78,17 @@ export async function cancelRefunds(
   };
 }
 
-function listNumbered(files: SalesFile[]): Listed[] {
+function listNumbered(files: SalesFile[], isWanted: (sale: SaleInFile) => boolean): Listed[] {
   return files
     .filter(({ source }) => source !== NFCE_SOURCE)
     .flatMap((file) =>
-      file.sales.filter(({ externalId }) => externalId !== null).map((sale) => ({ file, sale, total: totalOf(sale) })),
+      file.sales
+        .filter((sale) => sale.externalId !== null && isWanted(sale))
+        .map((sale) => ({ file, sale, total: totalOf(sale) })),
     );
 }
 
-function idOf({ sale }: Listed): string {
+function idOf(sale: SaleInFile): string {
   return codeKeyOf(sale.externalId ?? '');
 }
 
