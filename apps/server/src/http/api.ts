@@ -1,5 +1,6 @@
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
-import { errorBodySchema, type Access, type Endpoint } from '@ffm/models';
+import { errorBodySchema, importEndpoints, type Access, type Endpoint } from '@ffm/models';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import type { Engine } from '../database/engine';
 import type { Db } from '../database/schema';
@@ -16,6 +17,20 @@ declare module 'fastify' {
     /** Every route below /api declares one. */
     access?: Access;
   }
+}
+
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  // The quickest level gains nearly as much on JSON, and an answer that fits one packet gains nothing.
+  zlibOptions: { level: 1 },
+  threshold: 1400,
+  syncThreshold: 64 * 1024,
+  globalDecompression: false,
+};
+
+/** The compressed size of an answer can give away a token in it. Only writes hand out tokens. */
+function mayCompress(endpoint: Endpoint): boolean {
+  return endpoint.method === 'GET' || endpoint === importEndpoints.preview;
 }
 
 function schemaOf({ path, summary, access, params, query, body, response }: Endpoint): FastifySchema {
@@ -70,6 +85,7 @@ export async function serveRoutes(
     max: (request) => Math.ceil(allowanceOf(request).share * services.settings.requestsPerMinute),
     errorResponseBuilder: () => new ApiError('too_many_requests'),
   });
+  await api.register(compress, COMPRESSION);
 
   for (const { endpoint, handle, bodyLimit } of routes) {
     api.route({
@@ -78,6 +94,7 @@ export async function serveRoutes(
       schema: schemaOf(endpoint),
       config: { access: endpoint.access },
       bodyLimit,
+      compress: mayCompress(endpoint) ? undefined : false,
       async handler(request, reply) {
         const { params, query, body, caller } = request;
         const call = (db: Db): Promise<unknown> =>
