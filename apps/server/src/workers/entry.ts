@@ -3,6 +3,7 @@ import { openEngine } from '../database/open';
 // Loading the routes and the jobs declares every task that they run.
 import '../jobs';
 import '../routes';
+import { releaseLeftovers } from './heap';
 import type { LaneSetup } from './runner';
 import { performTask, type TaskReply, type TaskRequest } from './tasks';
 
@@ -10,5 +11,5 @@ const setup = workerData as LaneSetup;
 const engine = openEngine(setup, setup);
 
 export default function work(request: TaskRequest): Promise<TaskReply> {
-  return performTask(engine, request);
+  return performTask(engine, request).finally(() => setImmediate(releaseLeftovers));
 }

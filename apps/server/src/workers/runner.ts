@@ -61,7 +61,9 @@ export function createTaskRunner(location: DatabaseLocation, events: EventBus, w
 
   return {
     async run(task, input, { handOver = [] } = {}) {
-      const buffers = new Set(handOver.map(({ buffer }) => buffer as ArrayBuffer));
+      // Small buffers share Node's pool, which must stay.
+      const large = handOver.filter(({ buffer }) => buffer.byteLength > Buffer.poolSize);
+      const buffers = new Set(large.map(({ buffer }) => buffer as ArrayBuffer));
       const reply = await lanes[task.thread].send({ name: task.name, input }, [...buffers]);
       if ('refusal' in reply) throw new ApiError(reply.refusal, reply.details);
       for (const event of reply.undelivered) events.emit('event', event);
