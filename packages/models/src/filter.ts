@@ -16,6 +16,6 @@ export const filterSchema = z
     to: dateSchema,
     companyIds: z.string().optional().describe('Comma-separated. Left out, it means all that the caller may see.'),
   })
-  .refine(isValidRange, { message: 'invalid_range', path: ['to'] });
+  .refine(isValidRange, { error: 'invalid_range', path: ['to'] });
 
 export type FilterQuery = z.infer<typeof filterSchema>;

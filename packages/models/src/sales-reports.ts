@@ -125,7 +125,7 @@ export const salesReportEndpoints = {
     access: 'read',
     query: filterSchema
       .safeExtend({ fromB: dateSchema, toB: dateSchema })
-      .refine(({ fromB, toB }) => isValidRange({ from: fromB, to: toB }), { message: 'invalid_range', path: ['toB'] }),
+      .refine(({ fromB, toB }) => isValidRange({ from: fromB, to: toB }), { error: 'invalid_range', path: ['toB'] }),
     response: periodComparisonSchema,
   }),
   period: endpoint({

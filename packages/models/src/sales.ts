@@ -35,7 +35,7 @@ export const fedSaleSchema = z
       .nullish(),
     cancelled: z.boolean().nullish(),
   })
-  .refine((sale) => sale.cancelled || sale.payments.length > 0, { message: 'required', path: ['payments'] });
+  .refine((sale) => sale.cancelled || sale.payments.length > 0, { error: 'required', path: ['payments'] });
 export type FedSale = z.output<typeof fedSaleSchema>;
 
 export const feedReceiptSchema = z.object({

@@ -15,7 +15,7 @@ import { useInviteRenewal, useMemberSave, useRevocation } from '@/hooks/members/
 const schema = inviteFieldsSchema
   .extend({ allCompanies: z.boolean() })
   .refine(({ role, allCompanies, companyIds }) => role === 'admin' || allCompanies || companyIds.length > 0, {
-    message: 'choose_companies',
+    error: 'choose_companies',
     path: ['companyIds'],
   })
   .transform(({ allCompanies, ...fields }): InviteFields => (allCompanies ? { ...fields, companyIds: [] } : fields));

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -8,7 +8,8 @@ import { askToConfirm } from '@/stores/overlays';
 export function useDiscardQuestion(unsaved: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  usePreventRemove(unsaved, async ({ data }) => {
+
+  async function askBefore(action: NavigationAction): Promise<void> {
     const discard = await askToConfirm({
       title: t('common.discard.title'),
       text: t('common.discard.text'),
@@ -16,10 +17,11 @@ export function useDiscardQuestion(unsaved: boolean): void {
       cancelLabel: t('common.discard.cancel'),
       danger: true,
     });
-    if (discard) navigation.dispatch(data.action);
+    if (discard) navigation.dispatch(action);
     // The browser's Back button has already changed the address, and a second press would leave without asking.
-    else if (Platform.OS === 'web' && data.action.type === 'RESET') window.history.forward();
-  });
+    else if (Platform.OS === 'web' && action.type === 'RESET') window.history.forward();
+  }
+  usePreventRemove(unsaved, ({ data }) => void askBefore(data.action));
 
   // A browser asks in its own words before it reloads or closes the page.
   useEffect(() => {

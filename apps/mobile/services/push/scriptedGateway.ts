@@ -12,12 +12,13 @@ export interface Script {
 export function createScriptedGateway({ steps, everyMs, write }: Script): PushGateway {
   let played = 0;
   return gatewayOf((_device, handler) => {
-    const timer = setInterval(async () => {
+    async function playStep(): Promise<void> {
       if (played === steps) return clearInterval(timer);
       for (const notification of await write(played++).catch(() => [])) {
         handler({ type: 'notification', cursor: notification.cursor, notification });
       }
-    }, everyMs);
+    }
+    const timer = setInterval(() => void playStep(), everyMs);
     return () => clearInterval(timer);
   });
 }
