@@ -41,6 +41,16 @@ test('a write that fails saves nothing and is never announced; one that commits 
   expect(await read(lost)).toEqual([]);
 });
 
+test('of writes that wait together, each saves or fails by itself', async () => {
+  const ids = Array.from({ length: 30 }, () => newId());
+  const fails = (index) => index % 3 === 1;
+  const outcomes = await Promise.allSettled(
+    ids.map((id, index) => server.services.run(addNetworks, { rows: [network(id)], thenFail: fails(index) })),
+  );
+  expect(outcomes.map(({ status }) => status === 'rejected')).toEqual(ids.map((_, index) => fails(index)));
+  expect((await read(ids)).map(({ id }) => id).sort()).toEqual(ids.filter((_, index) => !fails(index)).sort());
+});
+
 test("a route's own connection cannot write", async () => {
   await expect(server.services.db.insertInto('networks').values(network(newId())).execute()).rejects.toThrow(
     /read-?only/,

@@ -3,6 +3,7 @@ import { Kysely, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { ServerEvent } from '../events';
 import { conflictClause, quoteName, type Engine, type InsertMany, type Row } from './engine';
+import { groupCommits } from './group-commit';
 import type { Db, Tables } from './schema';
 import { SqliteListCompiler } from './value-lists';
 
@@ -79,6 +80,23 @@ export function openSqlite(file: string, { readOnly }: { readOnly: boolean }): E
     });
   }
 
+  const inGroup = groupCommits<Db>({
+    transaction: (work) => inTransaction('begin immediate', work),
+    async savepoint(work) {
+      prepare('savepoint one_write').run();
+      const outcome = await work().then(
+        (result) => ({ result }),
+        (error: unknown) => {
+          if (!connection.inTransaction) throw error;
+          prepare('rollback to one_write').run();
+          return { error };
+        },
+      );
+      prepare('release one_write').run();
+      return outcome;
+    },
+  });
+
   return {
     name: 'sqlite',
     db,
@@ -97,7 +115,7 @@ export function openSqlite(file: string, { readOnly }: { readOnly: boolean }): E
       const publish = (event: ServerEvent): void => void undelivered.push(event);
       // There is one writer at a time, so every network is already locked.
       const lock = (): Promise<void> => Promise.resolve();
-      const result = await inTransaction('begin immediate', (tx) => work({ tx, insertMany, lock, publish }));
+      const result = await inGroup((tx) => work({ tx, insertMany, lock, publish }));
       return { result, undelivered };
     },
     listen: () => Promise.resolve(),
