@@ -20,7 +20,7 @@ export interface TaskRunner {
 }
 
 /** The largest uploads that the limits allow fit well within this. */
-const HEAP_LIMITS: ResourceLimits = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 12 };
+const HEAP_LIMITS: ResourceLimits = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 };
 
 /** The thread has ended, which rolls back its transactions, and the pool starts another. */
 function refuseIfOutOfMemory(error: NodeJS.ErrnoException): TaskReply {

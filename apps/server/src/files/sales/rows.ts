@@ -163,7 +163,7 @@ function valueOf(quantity: number, price: number): Centavos {
 
 /** A program that took the code 501 for a number writes it back as "501.0". */
 function codeOf(text: string): string {
-  return text.replace(/^(\d+)[.,]00?$/, '$1');
+  return text.endsWith('0') ? text.replace(/^(\d+)[.,]00?$/, '$1') : text;
 }
 
 /** A spreadsheet keeps 15 digits of a number, and turns the rest into zeros. */

@@ -93,8 +93,9 @@ function toSale(rows: Ticket, repeatedTotal: Centavos | null): SaleInFile {
     date: first.date,
     secondOfDay: rows.find(({ secondOfDay }) => secondOfDay !== null)?.secondOfDay ?? null,
     channel: first.channel,
-    parts,
-    items,
+    // Copied, to shed the spare room of an array that grew.
+    parts: parts.slice(),
+    items: items.slice(),
     cancelled: first.status === 'cancelled',
     lines: rows.map(({ line }) => line),
   };

@@ -157,18 +157,23 @@ class Judge<Sale extends IncomingSale> {
   }
 
   private open({ identity, sale }: Verdict<Sale>): KnownSale {
-    const copies = entryOf(this.known, identity, () => []);
-    const known = { copy: (copies.at(-1)?.copy ?? -1) + 1, second: sale.secondOfDay, claims: [] };
-    copies.push(known);
+    const copies = this.known.get(identity);
+    const known = { copy: (copies?.at(-1)?.copy ?? -1) + 1, second: sale.secondOfDay, claims: [] };
+    if (copies) copies.push(known);
+    else this.known.set(identity, [known]);
     return known;
   }
 
-  private claim({ copy, claims }: KnownSale, verdict: Verdict<Sale>): void {
+  private claim(known: KnownSale, verdict: Verdict<Sale>): void {
+    const { copy, claims } = known;
     const cancels = verdict.sale.cancelled ? 1 : 0;
     const supplier = this.isFeed ? FEED_SUPPLIER : verdict.offer.supplier;
     if (claims.some((claim) => claim.supplier === supplier && claim.cancels === cancels)) return;
     const turn = (claims.at(-1)?.turn ?? -1) + 1;
-    claims.push({ turn, cancels, total: verdict.total, supplier });
+    const claim: Claim = { turn, cancels, total: verdict.total, supplier };
+    // A push reserves room for many, and nearly every sale has one claim.
+    if (claims.length === 0) known.claims = [claim];
+    else claims.push(claim);
     verdict.place = { copy, turn };
   }
 

@@ -58,7 +58,7 @@ export async function storeSales<Sale extends IncomingSale>(
       delivery: facts.delivery,
       total: facts.total,
       parts: JSON.stringify(facts.parts),
-      items: JSON.stringify(facts.items),
+      items: facts.items.length > 0 ? JSON.stringify(facts.items) : '[]',
     });
   }
   await writing.insertMany('sales', rows);
