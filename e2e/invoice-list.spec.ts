@@ -7,7 +7,10 @@ const button = (page: Page, name: string) => page.getByRole('button', { name, ex
 const invoiceOf = (cnpj: string, number: number, date = day()) =>
   invoiceXml({ number, issuedAt: `${date}T00:00:00-03:00`, recipient: { cnpj } });
 
-test('a list scrolled far keeps its place behind an invoice, and a search starts at the top', async ({ page, owner }) => {
+test('a list scrolled far keeps its place behind an invoice, and a search starts at the top', async ({
+  page,
+  owner,
+}) => {
   const { cnpj } = await owner.addCompany('Store');
   const invoices = Array.from({ length: 300 }, (_, index) => invoiceOf(cnpj, index + 1).replace(/<\?xml.*?\?>/, ''));
   await owner.importFile('invoice', 'lot.xml', `<lote>${invoices.join('')}</lote>`);
@@ -21,7 +24,11 @@ test('a list scrolled far keeps its place behind an invoice, and a search starts
   }).toPass({ intervals: [200] });
 
   const inTheMiddle = () =>
-    page.evaluate(() => [400, 420].map((y) => document.elementFromPoint(100, y).closest('[data-testid=invoice-card]')).find(Boolean)?.textContent);
+    page.evaluate(
+      () =>
+        [400, 420].map((y) => document.elementFromPoint(100, y).closest('[data-testid=invoice-card]')).find(Boolean)
+          ?.textContent,
+    );
   await expect(async () => {
     const before = await inTheMiddle();
     await page.waitForTimeout(300);
@@ -43,7 +50,10 @@ test('an imported invoice is shown, whatever company filter and search were hidi
   const { cnpj } = await owner.addCompany('Store');
   await owner.addCompany('Kiosk');
   await signIn(page, owner, '/invoices');
-  await page.getByTestId('filter-bar').getByRole('button', { name: /All companies/ }).click();
+  await page
+    .getByTestId('filter-bar')
+    .getByRole('button', { name: /All companies/ })
+    .click();
   await page.getByRole('checkbox', { name: /Kiosk/ }).click();
   await page.getByRole('button', { name: /Apply/ }).click();
   await page.getByRole('searchbox').fill('nothing like it');

@@ -115,7 +115,12 @@ test.describe('on a small phone', () => {
 
 test('on a desktop, one click reaches the items, whose headings stay in view', async ({ page, owner }) => {
   await page.setViewportSize({ width: 1366, height: 768 });
-  const items = Array.from({ length: 990 }, (_, index) => ({ code: `P${index}`, description: `Produto ${index + 1}`, quantity: '2', unitPrice: '10.50' }));
+  const items = Array.from({ length: 990 }, (_, index) => ({
+    code: `P${index}`,
+    description: `Produto ${index + 1}`,
+    quantity: '2',
+    unitPrice: '10.50',
+  }));
   await signIn(page, owner, (await receive(owner, { items, instalments: 120 })).path);
   await page.getByRole('button', { name: 'See 990 items' }).click();
   await expect(shown(page, 'Produto 1')).toBeInViewport();

@@ -158,7 +158,13 @@ test('a link opens the screen for invoices, and a duplicate says so', async () =
 });
 
 test('rows with one cause are told once, with their lines', async () => {
-  const errorAt = (line: number, value: string) => ({ file: 'sales.csv', line, code: 'row_date_invalid', message: '', values: { value } });
+  const errorAt = (line: number, value: string) => ({
+    file: 'sales.csv',
+    line,
+    code: 'row_date_invalid',
+    message: '',
+    values: { value },
+  });
   const errors = [...Array.from({ length: 100 }, (_, index) => errorAt(index + 2, 'x')), errorAt(200, 'y')];
   await openPreview(() => previewOf({ rowsFailed: 101, errors }));
   const [many, one] = await screen.findAllByTestId('import-errors');
@@ -167,9 +173,19 @@ test('rows with one cause are told once, with their lines', async () => {
 });
 
 test('a cancellation shows which invoice it cancels', async () => {
-  const invoice = { companyId: 'a', number: '7', series: '1', issuerName: 'Mill', issueDate: '2020-12-01', totalValue: '200.00' };
+  const invoice = {
+    companyId: 'a',
+    number: '7',
+    series: '1',
+    issuerName: 'Mill',
+    issueDate: '2020-12-01',
+    totalValue: '200.00',
+  };
   const event = { accessKey: '1'.repeat(44), kind: 'cancellation' as const, text: null };
-  const events = [{ ...event, invoice }, { ...event, invoice: null }];
+  const events = [
+    { ...event, invoice },
+    { ...event, invoice: null },
+  ];
   await openPreview(() => previewOf({ kind: 'invoice', tables: [], events }), '/imports?kind=invoice');
   const [known, early] = await screen.findAllByTestId('previewed-event');
   expect(known).toHaveTextContent(/Mill.*Cancellation.*No\. 7.*Company A.*R\$ 200\.00/);

@@ -144,7 +144,11 @@ describe('the list', () => {
     await openApp('/invoices');
     await screen.findByText('Grão & Cia');
     await passTime(3000);
-    backend.on(invoiceEndpoints.list, () => ({ items: [invoiceOf({ id: 'two', issuerName: 'Older' })], nextCursor: null, summary: null }));
+    backend.on(invoiceEndpoints.list, () => ({
+      items: [invoiceOf({ id: 'two', issuerName: 'Older' })],
+      nextCursor: null,
+      summary: null,
+    }));
     await press('button', 'Load more');
     expect(await screen.findByText('Older')).toBeOnTheScreen();
   });

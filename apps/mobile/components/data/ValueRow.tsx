@@ -38,6 +38,6 @@ export function ValueRow({ label, value, strong, color }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { columnGap: 12 },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   value: { marginLeft: 'auto' },
 });

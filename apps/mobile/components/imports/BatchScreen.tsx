@@ -77,7 +77,9 @@ function ReportLink({ kind, period }: { kind: ImportBatch['kind']; period: DateR
     change({ period: { preset: 'custom', from, to: period.to }, companyIds: [] });
     open();
   }
-  const text = t(hidesDays ? 'imports.batch.outsideFilter' : 'imports.batch.someCompanies', { range: format.range(range) });
+  const text = t(hidesDays ? 'imports.batch.outsideFilter' : 'imports.batch.someCompanies', {
+    range: format.range(range),
+  });
   return (
     <Notice text={text} icon={hidesDays ? 'calendar-outline' : 'business-outline'}>
       <AppButton label={t('imports.batch.showPeriod')} onPress={showPeriod} />

@@ -1,4 +1,10 @@
-import { importProblemSchema, importTallySchema, tableLayoutSchema, type TableLayout, type TableReading } from '@ffm/models';
+import {
+  importProblemSchema,
+  importTallySchema,
+  tableLayoutSchema,
+  type TableLayout,
+  type TableReading,
+} from '@ffm/models';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/buttons/AppButton';

@@ -18,7 +18,11 @@ export function InvoiceSearch(): ReactElement {
   return (
     <Row>
       <Pile grow>
-        <SearchBox label={t('invoices.search')} value={search} onChangeText={(typed) => useInvoiceSearch.setState({ search: typed })} />
+        <SearchBox
+          label={t('invoices.search')}
+          value={search}
+          onChangeText={(typed) => useInvoiceSearch.setState({ search: typed })}
+        />
       </Pile>
       <Chip
         kind="menu"

@@ -65,7 +65,11 @@ export function InvoiceView({ invoice, query }: { invoice: InvoiceDetail; query:
   const overview = (
     <Pile style={styles.overview}>
       <RefreshFailure query={query} />
-      <InvoiceOverview invoice={invoice} onShowItems={() => sheet.current?.showItems()} onShowPrices={() => choose('prices')} />
+      <InvoiceOverview
+        invoice={invoice}
+        onShowItems={() => sheet.current?.showItems()}
+        onShowPrices={() => choose('prices')}
+      />
       {sideBySide && chooser}
     </Pile>
   );

@@ -13,7 +13,11 @@ export interface PaneProps {
 }
 
 /** The scrolling list of one pane of the invoice screen. */
-export function PaneList<Item>({ header, refresh, ...list }: PaneProps & FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
+export function PaneList<Item>({
+  header,
+  refresh,
+  ...list
+}: PaneProps & FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   const paddingBottom = useBottomInset() + space.xxl;
   return (
     <FlashList

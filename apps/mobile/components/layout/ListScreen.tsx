@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_SIZE, AddButton, type AddButtonProps } from '@/components/buttons/AddButton';
+import { AppButton } from '@/components/buttons/AppButton';
 import { SearchBox } from '@/components/form/SearchBox';
 import { Pile } from '@/components/ui/Flex';
 import { EmptyState, LoadingState } from '@/components/ui/States';
@@ -30,6 +31,12 @@ interface Props<Data, Item> extends DataFrameProps<Data> {
   add?: AddButtonProps | false;
 }
 
+function NextPage({ loadingMore, failedMore, loadMore }: Paged<unknown>): ReactNode {
+  const { t } = useTranslation();
+  if (loadingMore) return <LoadingState />;
+  return failedMore && <AppButton variant="plain" icon="refresh" label={t('common.loadMore')} onPress={loadMore} />;
+}
+
 /** A data screen whose content is a list of any length. */
 export function ListScreen<Data, Item>({
   items,
@@ -53,9 +60,13 @@ export function ListScreen<Data, Item>({
     <SearchBox value={search} onChangeText={setSearch} />
   );
   const nothing = all.length > 0 ? <EmptyState icon="search-outline" title={t('common.nothingFound')} /> : empty;
+  const list = useRef<FlashListRef<Item>>(null);
+  // Another filter or search is another list, which starts at its top with its totals.
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [paging?.listKey, search]);
   return (
     <DataFrame {...frame} toolbar={searchBox || frame.toolbar}>
       <FlashList
+        ref={list}
         data={searchIn ? all.filter((item) => matchesSearch(search, ...searchIn(item))) : all}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => <View style={slot}>{renderItem(item, index)}</View>}
@@ -66,7 +77,7 @@ export function ListScreen<Data, Item>({
           </Pile>
         }
         ListEmptyComponent={query.data === undefined ? <MissingData query={query} /> : nothing}
-        ListFooterComponent={paging?.loadingMore ? <LoadingState /> : null}
+        ListFooterComponent={paging && <NextPage {...paging} />}
         onEndReached={paging?.loadMore}
         onEndReachedThreshold={1}
         refreshControl={usePullToRefresh(query.refresh)}

@@ -29,8 +29,14 @@ export function ImportedEntry({ entry }: { entry: Transaction }): ReactElement {
           <ValueRow label={t('common.company')} value={entry.companyName} />
         </Card>
         <Notice text={t('ledger.errors.transaction_imported')}>
-{canImport && <AppButton variant="outline" label={t('ledger.entry.openImport')} onPress={() => router.push(`/imports/${entry.importBatchId}`)} />}
-</Notice>
+          {canImport && (
+            <AppButton
+              variant="outline"
+              label={t('ledger.entry.openImport')}
+              onPress={() => router.push(`/imports/${entry.importBatchId}`)}
+            />
+          )}
+        </Notice>
       </ScrollBody>
     </Screen>
   );

@@ -49,7 +49,11 @@ export function usePagedList<Data extends Page>({
   ...source
 }: Options<Data>): Paged<Data> {
   const filter = useFilter().query;
-  const live = useLiveOptions({ ...source, topics: [...topics, 'companies'], params: { filter: filtered && filter, params } });
+  const live = useLiveOptions({
+    ...source,
+    topics: [...topics, 'companies'],
+    params: { filter: filtered && filter, params },
+  });
   const query = useInfiniteQuery({
     ...live,
     staleTime: extraWaitOf,

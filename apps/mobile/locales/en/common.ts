@@ -10,6 +10,7 @@ export const common = {
   delete: 'Delete',
   save: 'Save',
   saved: 'Saved',
+  loadMore: 'Load more',
   retry: 'Try again',
   refresh: 'Refresh',
   search: 'Search',

@@ -12,6 +12,7 @@ export const common: typeof english = {
   delete: 'Excluir',
   save: 'Salvar',
   saved: 'Salvo',
+  loadMore: 'Carregar mais',
   retry: 'Tentar de novo',
   refresh: 'Atualizar',
   search: 'Buscar',

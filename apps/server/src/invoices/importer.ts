@@ -165,8 +165,11 @@ export const invoiceImporter: Importer<InvoicePayload> = {
     return {
       tally,
       findings: {
-errors, warnings, invoices: triage.invoices.map((invoice) => toPreviewed(triage, invoice)),
-events: triage.events.filter(({ isDuplicate }) => !isDuplicate).map(toPreviewedEvent) },
+        errors,
+        warnings,
+        invoices: triage.invoices.map((invoice) => toPreviewed(triage, invoice)),
+        events: triage.events.filter(({ isDuplicate }) => !isDuplicate).map(toPreviewedEvent),
+      },
       companyIds: [...triage.companyIds],
       payload: {
         invoices: triage.invoices.map(({ uploaded }) => uploaded),

@@ -34,7 +34,14 @@ export default function InvoicesTab(): ReactElement {
       header={({ summary }) => summary && summary.count > 0 && <InvoiceTotals summary={summary} />}
       items={({ items }) => items}
       keyOf={({ id }) => id}
-      renderItem={(invoice) => <InvoiceCard testID="invoice-card" invoice={invoice} companyName={nameOf(invoice.companyId)} onPress={() => router.push(`/invoices/${invoice.id}`)} />}
+      renderItem={(invoice) => (
+        <InvoiceCard
+          testID="invoice-card"
+          invoice={invoice}
+          companyName={nameOf(invoice.companyId)}
+          onPress={() => router.push(`/invoices/${invoice.id}`)}
+        />
+      )}
       empty={<NoInvoices onShowAll={settledSearch.trim() || status ? clearInvoiceSearch : undefined} />}
       add={canImport && { label: t('invoices.import'), icon: 'cloud-upload-outline', onPress: openImports }}
     />

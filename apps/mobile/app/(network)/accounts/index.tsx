@@ -19,6 +19,7 @@ export default function ChartScreen(): ReactElement {
       query={useChart()}
       header={() => !editable && <Notice text={t('ledger.chart.readOnly')} />}
       items={({ items }) => [...groupBy(items, ({ level1, level2 }) => `${level1} ${level2}`)]}
+      searchIn={([, accounts]) => accounts.flatMap(({ level2, code, name }) => [level2, code, name])}
       keyOf={([key]) => key}
       renderItem={([, accounts]) => <CategoryCard accounts={accounts} editable={editable} />}
       empty={<EmptyState icon="book-outline" title={t('ledger.chart.empty')} text={t('ledger.chart.emptyText')} />}

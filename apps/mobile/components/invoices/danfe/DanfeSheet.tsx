@@ -19,12 +19,7 @@ interface Props extends PaneProps {
 }
 
 /** The DANFE in a pane `paneWidth` wide: as on paper where that fits, and reflowed where it does not. */
-export function DanfeSheet({
-  danfe,
-  paneWidth,
-  ref,
-  ...pane
-}: Props): ReactElement {
+export function DanfeSheet({ danfe, paneWidth, ref, ...pane }: Props): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
   const room = useMemo(() => ({ width: paneWidth - 2 * PANE_PADDING, fontScale }), [paneWidth, fontScale]);
   const entries = useMemo(() => sheetEntries(danfe, room), [danfe, room]);
