@@ -168,8 +168,10 @@ test('rows with one cause are told once, with their lines', async () => {
   const errors = [...Array.from({ length: 100 }, (_, index) => errorAt(index + 2, 'x')), errorAt(200, 'y')];
   await openPreview(() => previewOf({ rowsFailed: 101, errors }));
   const [many, one] = await screen.findAllByTestId('import-errors');
-  expect(many).toHaveTextContent(/Lines 2, 3, .* 13 and 88 more"x" is not/);
+  expect(many).toHaveTextContent(/Lines 2, 3, .* 13…"x" is not/);
   expect(one).toHaveTextContent(/Line 200"y" is not/);
+  await press('Show all 100 lines');
+  expect(many).toHaveTextContent(/, 100, 101"x" is not/);
 });
 
 test('a cancellation shows which invoice it cancels', async () => {

@@ -76,7 +76,7 @@ export const imports = {
     warnings_other: '{{number}} warnings',
     lines_one: 'Line {{named}}',
     lines_other: 'Lines {{named}}',
-    manyLines: 'Lines {{named}} and {{more}} more',
+    allLines: 'Show all {{count}} lines',
     onlyFirst: 'Only the first {{number}} are listed.',
   },
   questions: {

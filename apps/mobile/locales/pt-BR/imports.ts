@@ -82,7 +82,7 @@ export const imports: typeof english = {
     warnings_other: '{{number}} avisos',
     lines_one: 'Linha {{named}}',
     lines_other: 'Linhas {{named}}',
-    manyLines: 'Linhas {{named}} e mais {{more}}',
+    allLines: 'Ver as {{count}} linhas',
     onlyFirst: 'A lista traz só os primeiros {{number}}.',
   },
   questions: {
