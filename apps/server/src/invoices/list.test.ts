@@ -55,6 +55,7 @@ describe('the list', () => {
     [{ search: '1' }, [1]],
     [{ search: inventedKey({ number: 8 }).replace(/.{4}/g, '$& ') }, [8]],
     [{ search: inventedKey({ number: 8 }).slice(-16) }, [8]],
+    [{ search: inventedKey({ number: 3, ...on('2026-12-31'), ...dairy }).slice(10, 26) }, [3]],
     [{ search: '%' }, []],
     [{ search: "_'\u0000" }, []],
   ])('%j lists and sums %j', async (query, numbers) => {

@@ -2,7 +2,7 @@ import { toMoney, type InvoiceListItem, type InvoicePage, type InvoiceStatus, ty
 import type { Db } from '../database/schema';
 import { pageOf, readCursor } from '../http/paging';
 import type { Filter } from '../http/scope';
-import { searchInvoices, type InvoiceQuery, type InvoiceSearch } from './search';
+import { idsOf, searchInvoices, type InvoiceQuery, type InvoiceSearch } from './search';
 import type { InvoiceRow } from './store';
 import { amountSums, negated, readTotals, toSummary, type BucketSums } from './totals';
 
@@ -67,10 +67,6 @@ async function summaryOf(
     ? [...(await readTotals(db, filter, status)), ...(await sumsIn(search.ofOtherIssuers)).map(negated)]
     : await sumsIn(search.byIssuer);
   return toSummary([...byIssuer, ...(await sumsIn(search.byCodeAlone))]);
-}
-
-async function idsOf(query: InvoiceQuery): Promise<string[]> {
-  return (await query.select('id').execute()).map(({ id }) => id);
 }
 
 /** Ids among which are the newest `count` matches. Reading in the list's order is quick only where matches are common. */

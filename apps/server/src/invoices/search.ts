@@ -9,6 +9,10 @@ const MIN_CNPJ_PART = 5;
 /** Longer than any invoice number. */
 const MIN_KEY_PART = 10;
 
+export async function idsOf(query: InvoiceQuery): Promise<string[]> {
+  return (await query.select('id').execute()).map(({ id }) => id);
+}
+
 /** Names every bucket, because the index by issuer starts with that column. */
 function invoicesOfIssuers(db: Db, networkId: string, issuerIds: string[]): InvoiceQuery {
   return db
@@ -45,12 +49,20 @@ async function findIssuers(db: Db, networkId: string, words: string[], code: str
   return { ids, restIfFewer: rest.map(({ id }) => id) };
 }
 
-function invoicesWithCode(db: Db, networkId: string, code: string): InvoiceQuery | undefined {
+/** A key's only letters are in its issuer's CNPJ, which spares a name such as "Unidade 200" a reading of every key. */
+async function mayBePartOfKey(db: Db, networkId: string, code: string): Promise<boolean> {
+  if (code.length < MIN_KEY_PART || isValidCnpj(code)) return false;
+  const [lettered] = /[A-Z](.*[A-Z])?/.exec(code) ?? [];
+  if (!lettered) return true;
+  const issuers = db.selectFrom('invoice_issuers').select('id').where('network_id', '=', networkId);
+  return (await issuers.where('cnpj', 'like', `%${lettered}%`).limit(1).executeTakeFirst()) !== undefined;
+}
+
+async function idsWithCode(db: Db, networkId: string, code: string): Promise<string[]> {
   const invoices = db.selectFrom('invoices').where('network_id', '=', networkId);
-  if (/^\d{1,9}$/.test(code)) return invoices.where('number', '=', String(Number(code)));
-  if (code.length === 44) return invoices.where('access_key', '=', code);
-  if (code.length >= MIN_KEY_PART && !isValidCnpj(code)) return invoices.where('access_key', 'like', `%${code}%`);
-  return undefined;
+  if (/^\d{1,9}$/.test(code)) return idsOf(invoices.where('number', '=', String(Number(code))));
+  if (code.length === 44) return idsOf(invoices.where('access_key', '=', code));
+  return (await mayBePartOfKey(db, networkId, code)) ? idsOf(invoices.where('access_key', 'like', `%${code}%`)) : [];
 }
 
 /** Queries that share no invoice, since each can then use its own index. */
@@ -69,8 +81,7 @@ export async function searchInvoices(db: Db, networkId: string, search: string):
   const code = /^[0-9A-Z]+$/.test(unmasked) && /\d/.test(unmasked) ? unmasked : '';
 
   const { ids: issuerIds, restIfFewer } = await findIssuers(db, networkId, words, code);
-  const coded = (await invoicesWithCode(db, networkId, code)?.select('id').execute()) ?? [];
-  const codedIds = coded.map(({ id }) => id);
+  const codedIds = await idsWithCode(db, networkId, code);
   return {
     byIssuer: invoicesOfIssuers(db, networkId, issuerIds),
     byCodeAlone: db.selectFrom('invoices').where('id', 'in', codedIds).where('issuer_id', 'not in', issuerIds),
