@@ -41,6 +41,24 @@ test('says where both sides of a comparison were cut', async () => {
   expect(screen.getByText('Up to 14:00: R$ 120.00 against R$ 160.00')).toBeOnTheScreen();
 });
 
+test('a baseline that had sold nothing by this hour is not called empty for the whole day', async () => {
+  backend.on(dashboardEndpoints.get, ({ query }) => {
+    const dashboard = dashboardOf(query);
+    const previous = { total: '0.00', tickets: 0, averageTicket: null };
+    return { ...dashboard, baseline: { ...dashboard.baseline, previous, cut: { date: day(), hour: 7 } } };
+  });
+  await openApp();
+  expect(screen.getByText(/^No sales to compare with up to 07:00 on /)).toBeOnTheScreen();
+});
+
+test('one company is not ranked, and opens straight to its segments and payment methods', async () => {
+  await openApp();
+  await filterTo('Company A');
+  expect(screen.queryByTestId('ranking')).toBeNull();
+  await press(screen.getByText('Segments and payment methods'));
+  expect(screen.getByTestId('company-total')).toHaveTextContent('R$ 150.00');
+});
+
 test('the count of units opens to the silent ones and their last sale', async () => {
   await openApp();
   await press(screen.getByText('2 of 3 units reported'));

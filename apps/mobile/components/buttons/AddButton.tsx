@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useBottomInset } from '@/hooks/core/useBottomInset';
 import { useOnline } from '@/stores/connection';
-import { elevation, radius, space, themedStyles } from '@/styles/theme';
+import { contentWidth, elevation, radius, space, themedStyles } from '@/styles/theme';
 
 export const ADD_BUTTON_SIZE = 56;
 
@@ -17,8 +18,15 @@ export interface AddButtonProps {
 export function AddButton({ label, onPress, icon = 'add' }: AddButtonProps): ReactElement {
   const styles = useStyles();
   const bottom = useBottomInset() + space.lg;
+  // On a wide screen it stays by the list, not in the window's corner.
+  const right = Math.max(useWindowDimensions().width - contentWidth.reading, 0) / 2 + space.lg;
   return (
-    <Tappable aria-label={label} disabled={!useOnline()} onPress={() => onPress()} style={[styles.button, { bottom }]}>
+    <Tappable
+      aria-label={label}
+      disabled={!useOnline()}
+      onPress={() => onPress()}
+      style={[styles.button, { bottom, right }]}
+    >
       <Icon name={icon} size={28} color="onPrimary" />
     </Tappable>
   );
@@ -27,7 +35,6 @@ export function AddButton({ label, onPress, icon = 'add' }: AddButtonProps): Rea
 const useStyles = themedStyles((palette) => ({
   button: {
     position: 'absolute',
-    right: space.lg,
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,
     alignItems: 'center',

@@ -55,7 +55,7 @@ export function ShareChart({ slices }: { slices: Slice[] }): ReactElement {
                 {label}
               </AppText>
             </Row>
-            <Row gap="xs" justify="flex-end" wrap style={[styles.shrink, styles.figures]}>
+            <Row justify="flex-end" wrap style={[styles.shrink, styles.figures]}>
               <AppText variant="small" strong figures>
                 {format.money(value)}
               </AppText>

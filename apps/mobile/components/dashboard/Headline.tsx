@@ -48,7 +48,7 @@ export function Headline({ dashboard, testID, width }: Props & { width: number }
       </Pile>
       {dashboard.hasSales && (
         <Pile gap="xs" accessible>
-          <Row gap="xs" wrap style={styles.line}>
+          <Row gap="none" wrap style={styles.line}>
             <Change dashboard={dashboard} of="total" />
             <AppText variant="small" color={figures ? 'text' : 'soft'} style={styles.shrink}>
               {against}
@@ -112,7 +112,7 @@ function Figure({
 }
 
 const useStyles = themedStyles((palette) => ({
-  line: { columnGap: space.sm },
+  line: { columnGap: space.sm, rowGap: space.xs },
   shrink: { flexShrink: 1 },
   figure: { flexGrow: 1 },
   figures: { paddingTop: space.md, borderTopWidth: 1, borderColor: palette.border },

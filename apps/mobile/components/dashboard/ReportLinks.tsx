@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
-import { radius, space, themedStyles } from '@/styles/theme';
+import { radius, space, themedStyles, useIsWide } from '@/styles/theme';
 
 const reports = [
   { name: 'hourly', icon: 'time-outline' },
@@ -18,7 +18,7 @@ export function ReportLinks(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row align="stretch" wrap>
+    <Row gap={useIsWide() ? 'md' : 'sm'} align="stretch" wrap>
       {reports.map(({ name, icon }) => (
         <Tappable key={name} onPress={() => router.push(`/${name}`)} style={styles.link}>
           <Row gap="xs" justify="center">

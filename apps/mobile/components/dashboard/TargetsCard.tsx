@@ -13,7 +13,7 @@ import { usePalette } from '@/styles/theme';
 import { groupTargets, type TargetGroup } from '@/utils/dashboard';
 
 interface Props extends Pick<Dashboard, 'targets'> {
-  /** On a company's own screen its name goes without saying. */
+  /** With one company on show, its name goes without saying. */
   unnamed?: boolean;
 }
 

@@ -36,6 +36,7 @@ export function FilterBar({ width = 'reading', companyId }: Props): ReactElement
   const dates = useFormat().range(filter.range);
   // Dates with their years take a line of their own. A company's long name wraps beside short ones.
   const wraps = !wide && dates.length > LONGEST_SHORT_DATES;
+  const fit = (name: string): string => (wide && width === 'wide' ? name : shortenName(name));
   const close = (): void => setOpen(null);
 
   return (
@@ -61,7 +62,7 @@ export function FilterBar({ width = 'reading', companyId }: Props): ReactElement
         >
           {companyId ? (
             <AppText variant="small" strong inBar style={[styles.shrink, styles.chosen]}>
-              {shortenName(nameOf(companyId) ?? '')}
+              {fit(nameOf(companyId) ?? '')}
             </AppText>
           ) : (
             <Tappable
@@ -72,7 +73,7 @@ export function FilterBar({ width = 'reading', companyId }: Props): ReactElement
               <Row gap="xs">
                 <Icon name={filter.companyIds.length > 0 ? 'funnel' : 'business-outline'} size={16} />
                 <AppText variant="small" color="primary" strong inBar style={[styles.shrink, styles.chosen]}>
-                  {shortenName(companies)}
+                  {fit(companies)}
                 </AppText>
                 <Icon name="chevron-down" size={16} />
               </Row>

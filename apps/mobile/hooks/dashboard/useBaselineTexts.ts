@@ -17,8 +17,17 @@ export function useBaselineTexts(baseline: Baseline): BaselineTexts {
   const { range } = useFilter();
   const { kind, cut, comparable } = baseline;
   const dates = format.range(baseline);
-  if (!hasComparison(baseline))
-    return { against: t(`dashboard.baseline.${comparable ? 'nothingBefore' : 'tooEarly'}`, { dates }) };
+  if (!comparable) return { against: t('dashboard.baseline.tooEarly', { dates }) };
+  if (!hasComparison(baseline)) {
+    // Early in the day the baseline may have had no sale yet, though the chart shows its later ones.
+    const hour = range.from === range.to ? cut?.hour : undefined;
+    return {
+      against: t(`dashboard.baseline.${hour ? 'nothingByHour' : 'nothingBefore'}`, {
+        dates,
+        time: format.hour(hour ?? 0),
+      }),
+    };
+  }
 
   const against = t(`dashboard.baseline.${kind}`, { dates, weekday: format.datePattern(baseline.from, 'dddd') });
   const amounts = { current: format.money(baseline.current.total), previous: format.money(baseline.previous.total) };

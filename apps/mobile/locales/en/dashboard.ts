@@ -13,6 +13,7 @@ export const dashboard = {
     upToHourOfDay: 'Up to {{day}} at {{time}}:\n{{current}} against {{previous}}',
     upToDay: 'Up to {{day}}: {{current}} against {{previous}}',
     tooEarly: 'Too early to compare with {{dates}}',
+    nothingByHour: 'No sales to compare with up to {{time}} on {{dates}}',
     nothingBefore: 'No sales to compare with in {{dates}}',
   },
   chart: {
@@ -33,7 +34,7 @@ export const dashboard = {
     title: 'By establishment type',
     share: '{{share}} of the total',
   },
-  links: { hourly: 'By hour', products: 'Products', delivery: 'Delivery' },
+  links: { hourly: 'By hour', products: 'Products', delivery: 'Delivery', mix: 'Segments and payment methods' },
   ranking: 'Ranking',
   movers: {
     title: 'Rises and falls',

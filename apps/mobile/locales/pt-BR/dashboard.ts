@@ -15,6 +15,7 @@ export const dashboard: typeof english = {
     upToHourOfDay: 'Até {{day}} às {{time}}:\n{{current}} contra {{previous}}',
     upToDay: 'Até {{day}}: {{current}} contra {{previous}}',
     tooEarly: 'Ainda é cedo para comparar com {{dates}}',
+    nothingByHour: 'Sem vendas para comparar até {{time}} de {{dates}}',
     nothingBefore: 'Sem vendas para comparar em {{dates}}',
   },
   chart: {
@@ -35,7 +36,7 @@ export const dashboard: typeof english = {
     title: 'Por tipo de estabelecimento',
     share: '{{share}} do total',
   },
-  links: { hourly: 'Por hora', products: 'Produtos', delivery: 'Delivery' },
+  links: { hourly: 'Por hora', products: 'Produtos', delivery: 'Delivery', mix: 'Segmentos e pagamentos' },
   ranking: 'Ranking',
   movers: {
     title: 'Altas e quedas',
