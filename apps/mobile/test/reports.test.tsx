@@ -57,7 +57,7 @@ describe('hourly analysis', () => {
       ['Later hours', /Till 1, 23h/],
     ] as const) {
       expect(screen.queryByLabelText(hour)).toBeNull();
-      for (let page = 0; page < 6; page++) await press('button', name);
+      for (let page = 0; page < 12; page++) await press('button', name);
       expect(screen.getByLabelText(hour)).toBeOnTheScreen();
       expect(screen.getByRole('button', { name })).toBeDisabled();
     }
