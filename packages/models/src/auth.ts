@@ -17,7 +17,10 @@ export const emailSchema = z
 /** A password that is being checked. It is never trimmed. */
 export const passwordSchema = z.string('required').min(1, 'required').max(MAX_PASSWORD_LENGTH, 'too_long');
 
-export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'password_too_short');
+export const newPasswordSchema = passwordSchema
+  .min(MIN_PASSWORD_LENGTH, { error: 'password_too_short', abort: true })
+  // An emoji is two units of a string's length.
+  .refine((password) => [...password].length >= MIN_PASSWORD_LENGTH, 'password_too_short');
 
 export const secretSchema = z.string('required').trim().min(1, 'required').max(500, 'too_long');
 
@@ -44,7 +47,10 @@ export const tokensSchema = z.object({
 });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const signedInSchema = tokensSchema.extend({ user: userSchema });
+export const signedInSchema = tokensSchema.extend({
+  user: userSchema,
+  signOutToken: z.string().optional().describe('Ends this session at /auth/logout, and opens nothing.'),
+});
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
@@ -102,9 +108,9 @@ export const authEndpoints = {
   logout: endpoint({
     method: 'POST',
     path: '/auth/logout',
-    summary: 'End the session of a refresh token',
+    summary: 'End the session of a refresh token or a sign-out token',
     access: 'public',
-    body: refreshBodySchema,
+    body: refreshBodySchema.extend({ signOutToken: secretSchema.optional() }),
   }),
   forgotPassword: endpoint({
     method: 'POST',

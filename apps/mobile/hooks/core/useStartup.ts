@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { watchOwedSignOuts } from '@/services/core/owedSignOuts';
 import { startApp, watchServer } from '@/services/core/startup';
 import { useSession } from '@/stores/session';
 import { fontAssets } from '@/styles/fontAssets';
@@ -19,7 +20,9 @@ export function useStartup(): boolean {
   }, [status]);
 
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    return watchOwedSignOuts();
   }, [ready]);
 
   return ready;

@@ -4,6 +4,7 @@ import { useConnection } from '@/stores/connection';
 import { useFilters } from '@/stores/filter';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
+import { useSignOuts } from '@/stores/signOuts';
 import { openOfflineCache } from './offlineCache';
 import { queryClient } from './queryClient';
 import { reloadMe } from './session';
@@ -13,7 +14,7 @@ const PROBE_EVERY_MS = 3000;
 
 /** Loads what the device has saved. It needs no server, so the app also starts offline. */
 export async function startApp(): Promise<void> {
-  await Promise.all([usePreferences, useFilters, useSession].map((store) => store.persist.rehydrate()));
+  await Promise.all([usePreferences, useFilters, useSession, useSignOuts].map((store) => store.persist.rehydrate()));
   await openOfflineCache();
   const { me, biometricLock } = useSession.getState();
   const resumed = biometricLock ? 'locked' : 'signedIn';

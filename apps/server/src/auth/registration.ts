@@ -5,7 +5,7 @@ import { newId } from '../ids';
 import { findInvite } from '../members/invites';
 import type { Settings } from '../settings';
 import { defineWrite } from '../workers/tasks';
-import { openSession, type IssuedTokens } from './sessions';
+import { openSession, type NewSession } from './sessions';
 import { findUserByEmail, type UserRow } from './users';
 
 export async function requireMayRegister(db: Db, settings: Settings, registration: Registration): Promise<void> {
@@ -19,7 +19,7 @@ type NewUser = Pick<UserRow, 'email' | 'display_name' | 'password_hash' | 'local
 
 export const registerUser = defineWrite(
   'auth.registerUser',
-  async (writing, fields: NewUser): Promise<{ user: UserRow; tokens: IssuedTokens }> => {
+  async (writing, fields: NewUser): Promise<{ user: UserRow; tokens: NewSession }> => {
     if (await findUserByEmail(writing.tx, fields.email)) throw new ApiError('email_taken');
     const user: UserRow = { ...fields, id: newId(), biometric_enabled: 0, created_at: writing.now };
     await writing.tx.insertInto('users').values(user).execute();

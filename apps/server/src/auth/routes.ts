@@ -8,15 +8,15 @@ import { changePassword, findResettingUser, finishReset, resetUrlOf, startReset 
 import { hashNewPassword } from './passwords';
 import { dropCookie, handOver, presentedToken } from './refresh-cookie';
 import { registerUser, requireMayRegister } from './registration';
-import { rotateTokens, signIn, signOut, type IssuedTokens } from './sessions';
+import { rotateTokens, signIn, signOut, type NewSession } from './sessions';
 import { attemptOf, countAttempt } from './throttle';
 import { toUser, type UserRow } from './users';
 
 /** A browser holds one session, so the one that the new cookie replaces is ended. */
-async function welcome(call: Call<typeof authEndpoints.login>, user: UserRow, tokens: IssuedTokens): Promise<SignedIn> {
+async function welcome(call: Call<typeof authEndpoints.login>, user: UserRow, tokens: NewSession): Promise<SignedIn> {
   const replaced = presentedToken(call);
   if (replaced) await call.run(signOut, { token: replaced });
-  return { ...handOver(call, tokens), user: toUser(user) };
+  return { ...handOver(call, tokens), signOutToken: tokens.signOutToken, user: toUser(user) };
 }
 
 export const authRoutes: Route[] = [
@@ -47,7 +47,7 @@ export const authRoutes: Route[] = [
   }),
 
   route(authEndpoints.logout, async (call) => {
-    const token = presentedToken(call);
+    const token = call.body.signOutToken ?? presentedToken(call);
     if (token) await call.run(signOut, { token });
     dropCookie(call);
   }),

@@ -109,6 +109,32 @@ test("a browser's refresh token travels only in an HttpOnly cookie", async () =>
   expect(await meStatus(again.body.accessToken)).toBe(401);
 });
 
+test('a sign-out token opens nothing, and ends its own session however often that was refreshed', async () => {
+  const other = await registerUser(server.url);
+  const { signOutToken, ...first } = await visitor().post('/auth/login', { email: other.email, password: PASSWORD });
+  expect([await meStatus(signOutToken), await refreshStatus({ refreshToken: signOutToken })]).toEqual([401, 401]);
+  const latest = await refresh(await refresh(first));
+  for (let count = 0; count < 2; count++) await visitor().post('/auth/logout', { signOutToken });
+  expect([await meStatus(latest.accessToken), await refreshStatus(latest)]).toEqual([401, 401]);
+  expect(await meStatus(other.token)).toBe(200);
+});
+
+test.each(['text/plain', 'application/x-www-form-urlencoded', 'multipart/form-data; boundary=x'])(
+  "a body of %s, which another site's page could send, is refused",
+  async (type) => {
+    const { token, refreshToken } = await registerUser(server.url);
+    const request = { method: 'POST', headers: { 'content-type': type }, body: JSON.stringify({ refreshToken }) };
+    const { status, headers } = await fetch(`${server.url}/api/auth/logout`, request);
+    expect([status, headers.has('access-control-allow-origin'), await meStatus(token)]).toEqual([400, false, 200]);
+  },
+);
+
+test("a password's length is counted in characters", async () => {
+  const fields = { email: 'emoji@example.com', displayName: 'Owner', password: '🍔🌭🍟🥤' };
+  const { body } = await visitor().send('POST', '/auth/register', { body: fields });
+  expect(body.fields).toEqual([{ path: 'password', code: 'password_too_short' }]);
+});
+
 test('expired tokens, dead sessions and old attempts are cleaned away, and live sessions stay', async () => {
   const { db, run } = server.services;
   await visitor().send('POST', '/auth/login', { body: { email: 'nobody@example.com', password: 'guess' } });
@@ -117,7 +143,10 @@ test('expired tokens, dead sessions and old attempts are cleaned away, and live 
   skipTime(DAY_MS);
   await run(dropExpiredSecrets, {});
   expect(await db.selectFrom('sessions').select('user_id').execute()).toEqual([{ user_id: live.userId }]);
-  expect(await db.selectFrom('session_tokens').select('kind').execute()).toEqual([{ kind: 'refresh' }]);
+  expect(await db.selectFrom('session_tokens').select('kind').orderBy('kind').execute()).toEqual([
+    { kind: 'refresh' },
+    { kind: 'signOut' },
+  ]);
   expect(await db.selectFrom('auth_attempts').selectAll().execute()).toEqual([]);
   expect(await refreshStatus(live)).toBe(200);
 });

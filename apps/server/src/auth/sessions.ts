@@ -1,6 +1,6 @@
 import type { Tokens } from '@ffm/models';
 import type { Expression, ExpressionBuilder } from 'kysely';
-import type { Db, Tables } from '../database/schema';
+import type { Tables } from '../database/schema';
 import { hashToken, newId, newToken } from '../ids';
 import { DAY_MS, MINUTE_MS, type Timestamp } from '../local-time';
 import { defineWrite, type Writing } from '../workers/tasks';
@@ -14,6 +14,11 @@ const LONGEST_SESSION_MS = 180 * DAY_MS;
 const OVERLAP_MS = MINUTE_MS;
 
 export type IssuedTokens = Required<Tokens>;
+
+export interface NewSession extends IssuedTokens {
+  /** A device that signs out offline keeps only this, to end the session later. */
+  signOutToken: string;
+}
 
 interface RefreshToken {
   hash: string;
@@ -44,20 +49,34 @@ async function issueTokens(
   return tokens;
 }
 
-export async function openSession(writing: Writing, userId: string): Promise<IssuedTokens> {
+export async function openSession(writing: Writing, userId: string): Promise<NewSession> {
   const session = { id: newId(), user_id: userId, created_at: writing.now };
   await writing.tx.insertInto('sessions').values(session).execute();
-  return issueTokens(writing, { sessionId: session.id, startedAt: session.created_at });
+  const signOutToken = newToken();
+  await writing.tx
+    .insertInto('session_tokens')
+    .values({
+      hash: hashToken(signOutToken),
+      session_id: session.id,
+      kind: 'signOut',
+      expires_at: writing.now + LONGEST_SESSION_MS + ACCESS_MS,
+    })
+    .execute();
+  return { ...(await issueTokens(writing, { sessionId: session.id, startedAt: session.created_at })), signOutToken };
 }
 
-function findRefreshToken(db: Db, token: string, now: Timestamp): Promise<RefreshToken | undefined> {
-  return db
+function findToken(
+  { tx, now }: Writing,
+  token: string,
+  kinds: ('refresh' | 'signOut')[],
+): Promise<RefreshToken | undefined> {
+  return tx
     .selectFrom('session_tokens')
     .innerJoin('sessions', 'sessions.id', 'session_tokens.session_id')
     .select(['hash', 'session_id as sessionId', 'user_id as userId', 'created_at as startedAt'])
     .select('retired_at as retiredAt')
     .where('hash', '=', hashToken(token))
-    .where('kind', '=', 'refresh')
+    .where('kind', 'in', kinds)
     .where('expires_at', '>', now)
     .executeTakeFirst();
 }
@@ -67,13 +86,13 @@ async function endSession({ tx, publish }: Writing, { sessionId, userId }: Refre
   publish({ type: 'accessChanged', userIds: [userId] });
 }
 
-export const signIn = defineWrite('auth.signIn', async (writing, user: UserRow): Promise<IssuedTokens> => {
+export const signIn = defineWrite('auth.signIn', async (writing, user: UserRow): Promise<NewSession> => {
   await requireSamePassword(writing.tx, user);
   return openSession(writing, user.id);
 });
 
 export const signOut = defineWrite('auth.signOut', async (writing, { token }: { token: string }): Promise<void> => {
-  const found = await findRefreshToken(writing.tx, token, writing.now);
+  const found = await findToken(writing, token, ['refresh', 'signOut']);
   if (found) await endSession(writing, found);
 });
 
@@ -86,7 +105,7 @@ export const rotateTokens = defineWrite(
   'auth.rotateTokens',
   async (writing, { token }: { token: string }): Promise<IssuedTokens | undefined> => {
     const { tx, now } = writing;
-    const found = await findRefreshToken(tx, token, now);
+    const found = await findToken(writing, token, ['refresh']);
     if (!found) return undefined;
     if (found.retiredAt === null) {
       await tx
@@ -115,7 +134,7 @@ export const dropExpiredSecrets = defineWrite('auth.dropExpiredSecrets', async (
       .selectFrom('session_tokens')
       .select('hash')
       .whereRef('session_id', '=', 'sessions.id')
-      .where('kind', '!=', 'inbox');
+      .where('kind', 'in', ['access', 'refresh']);
   await tx
     .deleteFrom('sessions')
     .where((eb) => eb.not(eb.exists(tokensOfSession(eb))))

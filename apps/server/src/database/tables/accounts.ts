@@ -18,7 +18,7 @@ export interface AccountTables {
   session_tokens: {
     hash: string;
     session_id: string;
-    kind: 'access' | 'refresh' | 'inbox';
+    kind: 'access' | 'refresh' | 'inbox' | 'signOut';
     expires_at: Timestamp;
     /** The refresh token that was traded for this one. */
     parent_hash: string | null;
