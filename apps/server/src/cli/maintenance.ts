@@ -56,9 +56,8 @@ export async function backup(settings: Settings, file: string): Promise<void> {
 
 export async function restore(settings: Settings, file: string): Promise<void> {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new OperatorError(`${resolve(file)} is not a file.`);
-  await restoreBackup(resolve(file), settings);
-  console.log(`Restored ${resolve(file)}`);
-  await verify(settings);
+  await restoreBackup(resolve(file), settings, findFaults);
+  console.log(`Verified and restored ${resolve(file)}`);
 }
 
 export async function move(settings: Settings): Promise<void> {

@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:f
 import { dirname } from 'node:path';
 import { sql } from 'kysely';
 import { OperatorError } from '../settings';
+import { appendChecksum } from './checksum';
 import { copyTables, planTables } from './copy';
 import type { Engine } from './engine';
 import { withEngine } from './open';
@@ -32,10 +33,12 @@ export async function writeBackup(source: Engine, file: string, changes: SchemaC
   const version = (await appliedChanges(source, changes)).at(-1);
   if (!version) throw new OperatorError('This database is empty. Check DATA_DIR and DATABASE_URL.');
   await writeWhole(file, async (draft) => {
-    if (source.name === 'sqlite') return void (await sql`vacuum into ${draft}`.execute(source.db));
-    await withEngine(openSqlite(draft, { readOnly: false }), async (target) => {
-      await applyChanges(target, changes, version);
-      await copyTables(source, target, await planTables(target.db));
-    });
+    if (source.name === 'sqlite') await sql`vacuum into ${draft}`.execute(source.db);
+    else
+      await withEngine(openSqlite(draft, { readOnly: false }), async (target) => {
+        await applyChanges(target, changes, version);
+        await copyTables(source, target, await planTables(target.db));
+      });
+    await appendChecksum(draft);
   });
 }

@@ -37,7 +37,7 @@ class TableDigest {
 
   add(batch: Row[]): void {
     for (const row of batch) {
-      const hash = createHash('sha1');
+      const hash = createHash('sha256');
       const values = Object.values(row).map((value) =>
         value instanceof Uint8Array ? hash.update(value) && value.length : value,
       );

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { createStorage } from '../../test/storage';
 import { readSettings } from '../settings';
+import { findDamage } from './integrity';
 import { migrateDatabase } from './migrate';
 import { schemaChanges } from './migrations';
 import { openEngine, withEngine } from './open';
@@ -43,7 +44,7 @@ test('an upgrade first writes a backup, which the earlier release restores', asy
   await migrateDatabase(location, nextRelease);
   const [backup] = readdirSync(backups);
   const fresh = await emptyInstallation();
-  await restoreBackup(join(backups, backup), fresh);
+  await restoreBackup(join(backups, backup), fresh, findDamage);
   expect(await query(fresh, (db) => db.selectFrom('users').selectAll().execute())).toMatchObject([user]);
 });
 

@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { OperatorError } from '../settings';
 import { removeSqliteFile, writeWhole } from './backup';
+import { consumeChecksum } from './checksum';
 import { claimDatabase } from './claim';
 import { copyTables, planTables } from './copy';
 import type { Engine } from './engine';
-import { findDamage } from './integrity';
 import { migrateDatabase } from './migrate';
 import { schemaChanges } from './migrations';
 import { openEngine, sqliteFileIn, withEngine, type DatabaseLocation } from './open';
@@ -31,20 +31,24 @@ async function copyToPostgres(file: string, destination: DatabaseLocation): Prom
   );
 }
 
-async function checkAndUpgrade(backup: Engine): Promise<void> {
+/** Answers what is wrong with a database of this release. */
+type FindFaults = (database: Engine) => Promise<string[]>;
+
+async function upgradeAndCheck(backup: Engine, findFaults: FindFaults): Promise<void> {
   if ((await appliedChanges(backup, schemaChanges)).length === 0) throw new Error('it holds none of our tables');
-  const [damage] = await findDamage(backup);
-  if (damage) throw new Error(damage);
   await applyChanges(backup, schemaChanges);
+  const [fault] = await findFaults(backup);
+  if (fault) throw new Error(fault);
 }
 
 /** Works on a copy, so that the backup itself is never changed. */
-async function stageBackup(backupFile: string, staged: string): Promise<void> {
+async function stageBackup(backupFile: string, staged: string, findFaults: FindFaults): Promise<void> {
   await writeWhole(staged, async (draft) => {
     copyFileSync(backupFile, draft);
     chmodSync(draft, 0o600);
     try {
-      await withEngine(openSqlite(draft, { readOnly: false }), checkAndUpgrade);
+      await consumeChecksum(draft);
+      await withEngine(openSqlite(draft, { readOnly: false }), (backup) => upgradeAndCheck(backup, findFaults));
     } catch (error) {
       if (error instanceof OperatorError) throw error;
       throw new OperatorError(`${backupFile} is not a sound backup: ${(error as Error).message}`);
@@ -53,14 +57,18 @@ async function stageBackup(backupFile: string, staged: string): Promise<void> {
 }
 
 /** Restores into an empty installation only, so that a slip never costs the present data. */
-export async function restoreBackup(backupFile: string, destination: DatabaseLocation): Promise<void> {
+export async function restoreBackup(
+  backupFile: string,
+  destination: DatabaseLocation,
+  findFaults: FindFaults,
+): Promise<void> {
   const release = claimDatabase(destination);
   const staged = destination.databaseUrl
     ? join(destination.dataDir, 'restoring.sqlite')
     : sqliteFileIn(destination.dataDir);
   try {
     await requireEmpty(destination);
-    await stageBackup(backupFile, staged);
+    await stageBackup(backupFile, staged, findFaults);
     if (destination.databaseUrl) await copyToPostgres(staged, destination).finally(() => removeSqliteFile(staged));
   } finally {
     release();

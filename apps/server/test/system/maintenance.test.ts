@@ -64,22 +64,31 @@ describe.each(engines)('on %s', (engine) => {
     const { ffm, backupFile } = await inUse(engine);
     await ffm('backup', backupFile);
     const sound = readFileSync(backupFile);
-    const half = sound.length / 2;
+    const half = Math.floor(sound.length / 2);
     const destination = await install(engine);
-    for (const bytes of ['', 'some text', sound.subarray(0, half), Buffer.from(sound).fill(0, half, half + 16_384)]) {
+    const oneLetterChanged = Buffer.from(sound);
+    oneLetterChanged.write('E', sound.indexOf('Aluguel de mar'));
+    const zeroed = Buffer.from(sound).fill(0, half, half + 16_384);
+    for (const bytes of ['', 'some text', sound.subarray(0, half), sound.subarray(0, -1), zeroed, oneLetterChanged]) {
       writeFileSync(`${backupFile}.damaged`, bytes);
       expect(await destination.ffm('restore', `${backupFile}.damaged`)).toEqual(failure('is not a sound backup'));
     }
     expect(await destination.ffm('restore', backupFile)).toEqual(success);
   });
 
-  test('verify reports a rollup that was tampered with', async () => {
-    const { ffm, env } = await inUse(engine);
+  test('verify reports a rollup that was tampered with, and restore loads nothing of it', async () => {
+    const { ffm, env, backupFile, admin } = await inUse(engine);
     expect(await ffm('verify')).toEqual(success);
     await withEngine(openEngine(readSettings(env), { readOnly: false }), (database) =>
       database.write('test', ({ tx }) => tx.deleteFrom('sales_rollups').where('period', '=', 20260300).execute()),
     );
     expect(await ffm('verify')).toEqual(failure('rollup of 20260300'));
+
+    await ffm('backup', backupFile);
+    const destination = await install(engine);
+    expect(await destination.ffm('restore', backupFile)).toEqual(failure('rollup of 20260300'));
+    admin.url = (await destination.serve()).url;
+    expect(await admin.refusal('GET', '/me')).toBe('unauthorized');
   });
 });
 
