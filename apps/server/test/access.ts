@@ -22,7 +22,15 @@ export async function createHiddenCompany(url: string) {
   const till = new TestClient(url, feedKey.key);
   await cancelOrders(till, 1);
   await till.post('/feed/sales', { sales: [fedSale('1')] });
-  const sale = row({ cnpj: CNPJS.c, total: HIDDEN.amount, sku: HIDDEN.sku, quantity: 1, unit_price: HIDDEN.amount });
+  const sale = row({
+    cnpj: CNPJS.c,
+    total: HIDDEN.amount,
+    segment: HIDDEN.name,
+    sku: HIDDEN.sku,
+    product: HIDDEN.name,
+    quantity: 1,
+    unit_price: HIDDEN.amount,
+  });
   const { id: batchId } = await owner.preview('sales', salesFile(sale, row()));
   await owner.post(`/imports/${batchId}/commit`, { keepDuplicates: true });
   await owner.importFiles('invoice', invoiceFile(1, { recipient: { cnpj: CNPJS.c } }));
@@ -36,21 +44,22 @@ export async function createHiddenCompany(url: string) {
     invoices: (await listInvoices(owner)).items[0].id,
     members: member.memberId,
     notifications: (await inboxOf(owner, 'delivery_cancelled'))[0].id,
+    products: (await owner.get('/products', ALWAYS)).items.find(({ sku }) => sku === HIDDEN.sku).productId,
     terminals: (await owner.post(`/companies/${hidden}/terminals`, { code: '9', label: HIDDEN.name })).id,
     transactions: (await owner.post('/transactions', entry({ companyId: hidden, amount: HIDDEN.amount }))).id,
   };
   const sharedIds: Record<string, string> = {
     accounts: entry().accountId,
-    products: (await owner.get('/products', ALWAYS)).items.find(({ sku }) => sku === HIDDEN.sku).productId,
   };
   const deviceOwner = await owner.addMember('manager', [a]);
   const { inboxToken } = await deviceOwner.put('/devices', { token: 'installation:1', platform: 'web' });
   return {
     owner,
     hidden,
+    hiddenTill: till,
     ids,
     sharedIds,
-    secrets: [...Object.values(ids), HIDDEN.name, HIDDEN.amount, CNPJS.c],
+    secrets: [...Object.values(ids), ...Object.values(HIDDEN), CNPJS.c],
     till: await owner.addTill(a),
     inbox: new TestClient(url, inboxToken),
     insiders: { controller, manager, entry },

@@ -169,3 +169,13 @@ test('none of those calls changed the hidden company', async () => {
   expect((await world.owner.get('/dashboard', { ...ALWAYS, companyIds: world.hidden })).total).toBe('7401.53');
   expect(await ownersView()).toEqual(ownersViewAtFirst);
 });
+
+test('a product is read by a member with a list of companies once one of them has sold it', async () => {
+  const { manager } = world.insiders;
+  const path = `/products/${world.ids.products}`;
+  const { sku } = await world.owner.get(path);
+  const { id } = await world.owner.importFiles('sales', salesFile(row({ date: '2021-05-05', sku, quantity: 1 })));
+  expect((await manager.get(path)).sku).toBe(sku);
+  await world.owner.post(`/imports/${id}/undo`);
+  expect(await manager.refusal('GET', path)).toBe('not_found');
+});
