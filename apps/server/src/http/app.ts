@@ -9,8 +9,12 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import type { Settings } from '../settings';
 import { ApiError } from './api-error';
 import { answerError } from './errors';
+import { acceptJsonBodies } from './json-body';
 
 const MAX_JSON_BYTES = 256 * 1024;
+
+// Node's own list for TLS 1.2 also has CBC and RSA key exchange. TLS 1.3 has neither.
+const TLS_RULES = { minVersion: 'TLSv1.2', ciphers: 'ECDHE+AESGCM:ECDHE+CHACHA20' } as const;
 
 /** Logs name the route, never the address, headers or body, any of which may hold a secret. */
 function logRequests(app: FastifyInstance): void {
@@ -53,7 +57,9 @@ async function protect(app: FastifyInstance, { publicUrl, tlsProxy }: Settings):
 /** The Fastify app with all that every route shares, and no route yet. */
 export async function createApp(settings: Settings, version: string): Promise<FastifyInstance> {
   const app = Fastify({
-    https: settings.tls ? { cert: readFileSync(settings.tls.certFile), key: readFileSync(settings.tls.keyFile) } : null,
+    https: settings.tls
+      ? { ...TLS_RULES, cert: readFileSync(settings.tls.certFile), key: readFileSync(settings.tls.keyFile) }
+      : null,
     trustProxy: settings.tlsProxy ?? false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 600_000,
@@ -68,6 +74,7 @@ export async function createApp(settings: Settings, version: string): Promise<Fa
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
+  acceptJsonBodies(app);
   logRequests(app);
   hangUpWhenClosing(app);
   await protect(app, settings);

@@ -20,6 +20,7 @@ test('with a certificate the server speaks only TLS, from 1.2 up', async () => {
     );
 
   const [answer] = await call();
+  expect(answer.socket.getProtocol()).toBe('TLSv1.3');
   expect([answer.resume().statusCode, answer.headers['strict-transport-security']]).toEqual([
     200,
     expect.stringContaining('max-age'),
@@ -27,6 +28,10 @@ test('with a certificate the server speaks only TLS, from 1.2 up', async () => {
   await expect(call({ minVersion: 'TLSv1', maxVersion: 'TLSv1.1', ciphers: 'DEFAULT@SECLEVEL=0' })).rejects.toThrow(
     /protocol version/,
   );
+  const withCipher = (ciphers: string) => call({ maxVersion: 'TLSv1.2', ciphers });
+  expect((await withCipher('ECDHE-RSA-AES128-GCM-SHA256'))[0].resume().statusCode).toBe(200);
+  for (const weak of ['ECDHE-RSA-AES128-SHA256', 'AES128-GCM-SHA256'])
+    await expect(withCipher(weak)).rejects.toThrow(/handshake failure/);
   await expect(fetch(`${server.url}/api/health`)).rejects.toThrow();
 });
 
