@@ -13,6 +13,7 @@ export const importFiles = {
     import_not_committed: 'This import was never confirmed',
     preview_outdated: 'Your companies changed after the preview',
     upload_too_large: 'An upload takes up to 100 MB and 5,000 files',
+    uploads_busy: 'Other uploads are still being read. Try again in a moment',
     too_many_rows: 'A file takes up to 20,000 rows. Split it by period or by company',
     too_many_upload_rows: 'An upload takes up to 200,000 rows. Send fewer files at a time',
     too_many_documents: 'An upload takes up to 5,000 documents',

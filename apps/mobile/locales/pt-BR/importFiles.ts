@@ -69,6 +69,7 @@ export const importFiles: typeof english = {
     import_not_committed: 'Esta importação nunca foi confirmada',
     preview_outdated: 'Suas empresas mudaram depois da prévia',
     upload_too_large: 'Um envio pode ter até 100 MB e 5.000 arquivos',
+    uploads_busy: 'Outros envios ainda estão sendo lidos. Tente de novo em instantes',
     too_many_rows: 'Um arquivo pode ter até 20.000 linhas. Divida-o por período ou por empresa',
     too_many_upload_rows: 'Um envio pode ter até 200.000 linhas. Envie menos arquivos por vez',
     too_many_documents: 'Um envio pode ter até 5.000 documentos',

@@ -4,11 +4,11 @@ import { findBatch, listBatches } from './batches';
 import { commitBatch, undoBatch } from './commits';
 import { importerFor } from './importers';
 import { previewUpload } from './previews';
-import { receiveUpload } from './upload';
+import { withUpload } from './upload';
 
 export const importRoutes: Route[] = [
-  route(importEndpoints.preview, async ({ run, scope, request }) =>
-    previewUpload(run, scope, await receiveUpload(request)),
+  route(importEndpoints.preview, ({ run, scope, request }) =>
+    withUpload(request, scope.userId, (upload) => previewUpload(run, scope, upload)),
   ),
   route(importEndpoints.commit, ({ run, scope, params, body }) =>
     run(commitBatch, { scope, batchId: params.id, keepDuplicates: body?.keepDuplicates ?? false }),

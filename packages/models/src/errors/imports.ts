@@ -4,4 +4,5 @@ export const importErrors = {
   import_not_committed: [409, 'This import was never confirmed'],
   preview_outdated: [409, 'Your companies changed after the preview. Upload the file again'],
   upload_too_large: [413, 'An upload takes up to 100 MB and 5,000 files'],
+  uploads_busy: [429, 'Other uploads are still being read. Try again in a moment'],
 } as const;
