@@ -7,7 +7,7 @@ import { freePort } from './ports';
 export const builtCommand = [process.execPath, fileURLToPath(new URL('../../../dist/server/cli.mjs', import.meta.url))];
 
 /** The built `ffm` command, in a process of its own. */
-export class FfmProcess {
+class FfmProcess {
   output = '';
   readonly child: ChildProcessByStdio<null, Readable, Readable>;
   /** The exit code, or null after a signal. */

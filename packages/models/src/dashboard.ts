@@ -5,8 +5,7 @@ import { filterSchema } from './filter';
 import { moneySchema } from './money';
 import { changeSchema, salesFiguresSchema, shareSchema } from './sales-reports';
 
-export const baselineKindSchema = z.enum(['same_weekday', 'previous_month', 'previous_range']);
-export type BaselineKind = z.infer<typeof baselineKindSchema>;
+const baselineKindSchema = z.enum(['same_weekday', 'previous_month', 'previous_range']);
 
 export const baselineSchema = z.object({
   kind: baselineKindSchema,

@@ -9,12 +9,11 @@ export type DevicePlatform = z.infer<typeof devicePlatformSchema>;
 /** Marks a device token that only names an installation, so that no relay can push to it. */
 export const INSTALLATION_PREFIX = 'installation:';
 
-export const deviceRegistrationSchema = z.object({
+const deviceRegistrationSchema = z.object({
   inboxToken: z.string().describe('Reads the inbox and nothing else, for as long as the session lasts'),
   cursor: inboxCursorSchema.describe('The newest alert so far'),
   relayed: z.boolean().describe("Whether the operator's relay pushes to this device"),
 });
-export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;
 
 export const deviceEndpoints = {
   register: endpoint({

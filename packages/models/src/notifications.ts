@@ -52,10 +52,7 @@ export type InboxPage = z.infer<typeof inboxPageSchema>;
 export const alertPreferencesSchema = z.record(alertTypeSchema, z.boolean());
 export type AlertPreferences = z.infer<typeof alertPreferencesSchema>;
 
-export const catchUpSchema = listOf(notificationSchema)
-  .extend(unreadSchema.shape)
-  .extend({ cursor: inboxCursorSchema });
-export type CatchUp = z.infer<typeof catchUpSchema>;
+const catchUpSchema = listOf(notificationSchema).extend(unreadSchema.shape).extend({ cursor: inboxCursorSchema });
 
 /** How many alerts the demo's script holds. */
 export const SCRIPTED_STEPS = 3;

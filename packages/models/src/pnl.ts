@@ -24,7 +24,6 @@ const pnlGroupSchema = z.object({
   total: moneySchema,
   categories: z.array(pnlCategorySchema),
 });
-export type PnlGroup = z.infer<typeof pnlGroupSchema>;
 
 export const pnlSchema = z.object({
   result: moneySchema,

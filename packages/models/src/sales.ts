@@ -3,9 +3,9 @@ import { endpoint } from './endpoint';
 import { channelSchema, dateSchema, idSchema, lineSchema, listOf, paymentMethodSchema } from './fields';
 import { amountSchema, moneySchema } from './money';
 
-export const MAX_FED_SALES = 1000;
-export const MAX_FED_ITEMS = 990;
-export const MAX_FED_PAYMENTS = 100;
+const MAX_FED_SALES = 1000;
+const MAX_FED_ITEMS = 990;
+const MAX_FED_PAYMENTS = 100;
 
 /** A quantity or a unit price: a decimal string, or a JSON number that reads as one. */
 const decimalSchema = z
