@@ -1,5 +1,5 @@
 import type { Network } from '@ffm/models';
-import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { beginSession } from '@/services/core/session';
 import { issueTokens } from './fakes/session';
@@ -33,10 +33,4 @@ export async function signIn(grant: Partial<Network> = {}) {
 export async function openApp(path = '/', grant: Partial<Network> = {}) {
   await signIn(grant);
   return launchApp(path);
-}
-
-/** Presses the control of this role and name once it shows, and lets the app answer. */
-export async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await passTime();
 }

@@ -10,6 +10,7 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { setOnline } from '@/stores/connection';
 import { ApiFailure } from '@/utils/errors';
+import { press } from './actions';
 import { passTime } from './app';
 
 const schema = z.object({ name: lineSchema(20), amount: amountSchema });
@@ -29,11 +30,6 @@ function SampleForm() {
       <MoneyField control={form.control} name="amount" label="Amount" />
     </FormScreen>
   );
-}
-
-async function press(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await passTime();
 }
 
 async function fill(name: string, amount: string) {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { openSettings } from 'expo-linking';
 import { usePreferences } from '@/stores/preferences';
+import { press } from './actions';
 import { openApp, passTime } from './app';
 import { backend, refuse } from './backend';
 
@@ -60,11 +61,6 @@ const previewOf = (fields: Partial<ImportPreview> = {}): ImportPreview => ({
   tables: [table],
   ...fields,
 });
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await passTime();
-}
 
 function sentField(name: string) {
   const { body } = backend.requests(importEndpoints.preview).at(-1) as any;

@@ -12,6 +12,7 @@ import { printAsync } from 'expo-print';
 import { Dimensions } from 'react-native';
 import { keyOf, queryClient, refreshTopics } from '@/services/core/queryClient';
 import * as files from '@/services/core/saveFile';
+import { press } from './actions';
 import { openApp, passTime } from './app';
 import { backend, refuse } from './backend';
 
@@ -55,11 +56,6 @@ async function openInvoice(changes: Partial<InvoiceDetail> = {}) {
   return app;
 }
 
-async function press(role: 'button' | 'radio', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await passTime();
-}
-
 function setWindowWidth(width: number) {
   Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
 }
@@ -91,7 +87,7 @@ describe('the list', () => {
     for (const text of ['1,200 purchases', 'R$ 9,876.50', '1 return', /leave out 3 cancelled/]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
-    await press('button', /Taxes on purchases/);
+    await press(/Taxes on purchases/);
     expect(screen.getByText('CBS')).toBeOnTheScreen();
     expect(screen.queryByText('IPI')).toBeNull();
   });
@@ -105,14 +101,14 @@ describe('the list', () => {
     await passTime(300);
     expect(backend.requests(invoiceEndpoints.list).flatMap(({ query }) => query.search ?? [])).toEqual(['açaí']);
 
-    await press('button', 'Status');
-    await press('radio', /Denied/);
+    await press('Status');
+    await press(/Denied/, 'radio');
     expect(lastQuery()).toMatchObject({ search: 'açaí', status: 'denied' });
 
-    await press('button', 'Show the last 12 months');
+    await press('Show the last 12 months');
     expect(dayCount(lastQuery()!)).toBe(366);
 
-    await press('button', 'Clear search and status');
+    await press('Clear search and status');
     await passTime(400);
     expect(await screen.findByText('Grão & Cia')).toBeOnTheScreen();
   });
@@ -149,13 +145,13 @@ describe('the list', () => {
       nextCursor: null,
       summary: null,
     }));
-    await press('button', 'Load more');
+    await press('Load more');
     expect(await screen.findByText('Older')).toBeOnTheScreen();
   });
 
   test('offers the import to a controller', async () => {
     const app = await openApp('/invoices', { role: 'controller' });
-    await press('button', 'Import XML');
+    await press('Import XML');
     expect(app.getPathnameWithParams()).toBe('/imports?kind=invoice');
   });
 
@@ -174,7 +170,7 @@ describe('the DANFE', () => {
     expect(screen.getByText('Fornecedor Fictício Grão & Cia')).toBeOnTheScreen();
     expect(screen.getAllByTestId('danfe-item')[1]).toHaveTextContent(/coração nº 2.*6 KG × 16,6666666667.*100,00/);
     expect(screen.queryByText(/not counted/)).toBeNull();
-    await press('button', keyButton);
+    await press(keyButton);
     expect(setStringAsync).toHaveBeenCalledWith(KEY);
     expect(screen.getByText('Access key copied')).toBeOnTheScreen();
   });
@@ -210,12 +206,12 @@ describe('the DANFE', () => {
   test('prints on A4, saying nothing when the dialog is closed and showing any other failure', async () => {
     await openInvoice({ status: 'cancelled' });
     jest.mocked(printAsync).mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
-    await press('button', 'Print or save PDF');
+    await press('Print or save PDF');
     expect(printAsync).toHaveBeenCalledWith({ width: 595, height: 842, html: expect.stringContaining('CANCELADA') });
     expect(screen.queryByText(/Something went wrong/)).toBeNull();
 
     jest.mocked(printAsync).mockRejectedValueOnce(new Error('No print service'));
-    await press('button', 'Print or save PDF');
+    await press('Print or save PDF');
     expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
   });
 
@@ -224,7 +220,7 @@ describe('the DANFE', () => {
     const bytes = [0x3c, 0xe7, 0x3e];
     backend.on(invoiceEndpoints.xml, () => bytes as never);
     await openInvoice();
-    await press('button', 'Save or share XML');
+    await press('Save or share XML');
     const content = new Uint8Array(bytes);
     expect(saveFile).toHaveBeenCalledWith({ name: `${KEY}-nfe.xml`, mimeType: 'application/xml', content });
   });
@@ -262,7 +258,7 @@ describe('beside the sheet', () => {
       screen.getByText(/^The items add up to R\$ 1,990\.00, but the invoice states R\$ 200\.00/),
     ).toBeOnTheScreen();
 
-    await press('radio', 'Events');
+    await press('Events', 'radio');
     for (const text of ['Doca 1', 'Replaced', 'In force', '5 Jan 2027 23:30:00 · Protocol 9', /not from SEFAZ/]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
@@ -274,7 +270,7 @@ describe('beside the sheet', () => {
       lastPrice: { invoiceId: 'earlier', companyId: 'b', number: '7', issueDate: '2026-12-01', unitValue, change },
     });
     const app = await openInvoice({ items: [paid('20.0000', -0.166667), paid('12.5000', 0.333333)] });
-    await press('button', /1 item costs more than last time/);
+    await press(/1 item costs more than last time/);
     const [rise, fall] = screen.getAllByTestId('price-card');
     expect(rise).toHaveTextContent(/nº 2.*\+33\.3%.*R\$ 16\.6666666667 \/ KG.*1 Dec 2026.*R\$ 12\.50 \/ KG.*Company B/);
     expect(fall).toHaveTextContent(/nº 1.*-16\.7%/);

@@ -6,7 +6,8 @@ import {
   type Transaction,
 } from '@ffm/models';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openApp, press } from './app';
+import { press } from './actions';
+import { openApp } from './app';
 import { backend, refuse } from './backend';
 
 const sales: LedgerAccount = {
@@ -67,15 +68,15 @@ test("the P&L opens level by level, down to an account's transactions", async ()
   await openApp('/pnl');
   expect(await screen.findByText('R$ 98.00')).toBeOnTheScreen();
   expect(screen.queryByText('Takings')).toBeNull();
-  await press('button', /Revenue/);
-  await press('button', /Takings/);
-  await press('link', /Counter/);
+  await press(/Revenue/);
+  await press(/Takings/);
+  await press(/Counter/, 'link');
   expect(await screen.findByText('Lunch')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: '1101 Counter' })).toBeOnTheScreen();
 
-  await press('radio', 'Debits');
-  await press('button', 'Counter');
-  await press('radio', 'All accounts');
+  await press('Debits', 'radio');
+  await press('Counter');
+  await press('All accounts', 'radio');
   expect(backend.requests(transactionEndpoints.list).map(({ query }) => [query.accountId, query.direction])).toEqual([
     ['sales', undefined],
     ['sales', 'debit'],
@@ -86,22 +87,22 @@ test("the P&L opens level by level, down to an account's transactions", async ()
 test("a new entry takes its account's direction, and a retry after a failure carries the same id", async () => {
   backend.on(transactionEndpoints.create, () => refuse('internal'));
   await openApp('/transactions');
-  await press('button', 'Add an entry');
-  await press('button', /^Company: /);
-  await press('radio', /Company B/);
-  await press('button', /^Account: /);
+  await press('Add an entry');
+  await press(/^Company: /);
+  await press(/Company B/, 'radio');
+  await press(/^Account: /);
   expect(screen.queryByText('Old rent')).toBeNull();
-  await press('radio', /Counter/);
+  await press(/Counter/, 'radio');
   fireEvent.changeText(screen.getByLabelText('Description'), 'Party');
   fireEvent.changeText(screen.getByLabelText('Amount'), '0');
-  await press('button', 'Save');
+  await press('Save');
   expect(screen.getByText('Enter an amount above zero')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Amount'), '1.234,50');
-  await press('button', 'Save');
+  await press('Save');
   expect(screen.getByText(/Something went wrong on the server/)).toBeOnTheScreen();
   backend.on(transactionEndpoints.create, () => lunch);
-  await press('button', 'Save');
+  await press('Save');
 
   const [first, second] = backend.requests(transactionEndpoints.create).map(({ body }) => body);
   expect(first).toMatchObject({ id: expect.any(String), companyId: 'b', amount: '1234.50', direction: 'credit' });
@@ -111,18 +112,18 @@ test("a new entry takes its account's direction, and a retry after a failure car
 
 test('an imported entry can be read but not changed', async () => {
   await openApp('/transactions');
-  await press('button', /Lunch/);
+  await press(/Lunch/);
   expect(await screen.findByText(/Undo its import instead/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
-  await press('button', 'See the import');
+  await press('See the import');
   expect(screen).toHavePathname('/imports/batch');
 });
 
 test('an archived account can be restored', async () => {
   backend.on(ledgerAccountEndpoints.update, () => ({ ...oldRent, archived: false }));
   await openApp('/accounts');
-  await press('button', /Old rent/);
-  await press('button', 'Restore');
+  await press(/Old rent/);
+  await press('Restore');
   expect(backend.requests(ledgerAccountEndpoints.update)).toMatchObject([
     { params: { id: 'rent' }, body: { archived: false } },
   ]);

@@ -1,7 +1,8 @@
 import { deliveryEndpoints, productEndpoints, salesReportEndpoints } from '@ffm/models';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { openApp, passTime, press } from './app';
+import { press } from './actions';
+import { openApp, passTime } from './app';
 import { backend, refuse } from './backend';
 
 const figures = (total: string) => ({
@@ -38,7 +39,7 @@ describe('hourly analysis', () => {
       'Company A, Till 1, No time: R$ 5.00',
     ]);
     expect(screen.queryByText('Till 21')).toBeNull();
-    await press('button', 'Show more (20 of 21)');
+    await press('Show more (20 of 21)');
     expect(screen.getByText('Till 21')).toBeOnTheScreen();
   });
 
@@ -57,7 +58,7 @@ describe('hourly analysis', () => {
       ['Later hours', /Till 1, 23h/],
     ] as const) {
       expect(screen.queryByLabelText(hour)).toBeNull();
-      for (let page = 0; page < 12; page++) await press('button', name);
+      for (let page = 0; page < 12; page++) await press(name);
       expect(screen.getByLabelText(hour)).toBeOnTheScreen();
       expect(screen.getByRole('button', { name })).toBeDisabled();
     }
@@ -74,7 +75,7 @@ describe('hourly analysis', () => {
       noTime: { total: '0.00' },
       terminals: [],
     }));
-    await press('button', 'Try again');
+    await press('Try again');
     expect(await screen.findByText('No sales in this period')).toBeOnTheScreen();
   });
 });
@@ -95,19 +96,19 @@ describe('products', () => {
     await openApp('/products', { role: 'manager' });
     expect(await screen.findAllByText('no cost')).toHaveLength(3);
     expect(screen.queryByRole('button', { name: /Burger/ })).toBeNull();
-    await press('radio', 'Margin');
+    await press('Margin', 'radio');
     expect(backend.requests(productEndpoints.list).map(({ query }) => query.sort)).toEqual(['revenue', 'margin']);
   });
 
   test('a negative cost is refused, and an emptied one is cleared', async () => {
     await openApp('/products');
-    await press('button', /Burger/);
+    await press(/Burger/);
     fireEvent.changeText(await screen.findByLabelText('Unit cost'), '-9');
     fireEvent.changeText(screen.getByLabelText('Marketing cost'), '');
-    await press('button', 'Save');
+    await press('Save');
     expect(screen.getByText(/Enter an amount/)).toBeOnTheScreen();
     fireEvent.changeText(screen.getByLabelText('Unit cost'), '9,5');
-    await press('button', 'Save');
+    await press('Save');
     expect(backend.requests(productEndpoints.update)).toMatchObject([
       { body: { unitCost: '9.50', marketingCost: null } },
     ]);
