@@ -37,8 +37,13 @@ export function toCentavos(money: Money): Centavos {
   return toScaled(money, 2);
 }
 
+/** ".00" to ".99". A report writes thousands of amounts, and looking these up halves the time that takes. */
+const DECIMALS = Array.from({ length: 100 }, (_, centavos) => fromScaled(centavos, 2).slice(1));
+
 export function toMoney(centavos: Centavos): Money {
-  return fromScaled(centavos, 2);
+  if (centavos < 0 || !Number.isSafeInteger(centavos)) return fromScaled(centavos, 2);
+  const whole = Math.floor(centavos / 100);
+  return `${whole}${DECIMALS[centavos - whole * 100]}`;
 }
 
 /** Whole-number division that rounds half away from zero. Takes a bigint where a product could overflow. */

@@ -13,7 +13,7 @@ import {
   yearPeriod,
   type Period,
 } from './layout';
-import { loadSheets, type PackedSheet } from './read';
+import { loadDaySheets, type PackedSheet } from './read';
 import { cellAt } from './sheet';
 
 export interface Tally {
@@ -67,7 +67,7 @@ export class DailySales {
   static async load(db: Db, companyIds: string[], whole: DateRange[], byDay: DateRange[] = []): Promise<DailySales> {
     const runs = [...whole.flatMap(fewestRuns), ...byDay.flatMap(runsOfDays)];
     const sheets = new Map(runs.map(({ period }): [Period, PackedSheet[]] => [period, []]));
-    for (const sheet of await loadSheets(db, companyIds, 'days', [...sheets.keys()])) {
+    for (const sheet of await loadDaySheets(db, companyIds, [...sheets.keys()])) {
       knownEntry(sheets, sheet.period).push(sheet);
     }
     return new DailySales(sheets);

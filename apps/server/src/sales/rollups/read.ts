@@ -1,12 +1,10 @@
-import { groupBy } from '@ffm/models';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { joinedBytes } from '../../database/joined-values';
-import type { Db } from '../../database/schema';
+import type { Db, Tables } from '../../database/schema';
 import type { Filter } from '../../http/scope';
 import { entryOf } from '../maps';
 import {
   dayOfMonth,
-  daysInMonth,
   monthPeriod,
   monthPeriods,
   periodOf,
@@ -22,22 +20,22 @@ export interface PackedSheet extends PackedCells {
   period: Period;
 }
 
+type SheetsQuery = SelectQueryBuilder<Tables, 'sales_rollups', { contents: string | null; cells: Uint8Array | null }>;
+
 /** Lists the rows as a JSON array does, in the order in which their cells are joined. */
 const contents = sql<string | null>`string_agg('"' || company_id || '",' || period || ',' || length(cells), ',')`;
 
-export async function loadSheets(
-  db: Db,
-  companyIds: string[],
-  kind: SheetKind,
-  periods: Period[],
-): Promise<PackedSheet[]> {
-  const joined = await db
+function selectSheets(db: Db, companyIds: string[], kind: SheetKind, periods: Period[]): SheetsQuery {
+  return db
     .selectFrom('sales_rollups')
     .select([contents.as('contents'), joinedBytes(db, 'cells').as('cells')])
     .where('company_id', 'in', companyIds)
     .where('period', 'in', periods)
-    .where('kind', '=', kind)
-    .executeTakeFirstOrThrow();
+    .where('kind', '=', kind);
+}
+
+async function sheetsOf(query: SheetsQuery): Promise<PackedSheet[]> {
+  const joined = await query.executeTakeFirstOrThrow();
   const { view } = packedCells(joined.cells ?? new Uint8Array());
   const listed = JSON.parse(`[${joined.contents ?? ''}]`) as (string | number)[];
 
@@ -50,9 +48,8 @@ export async function loadSheets(
   return sheets;
 }
 
-/** A day with no copy of its own stands where its month does. */
-function asOf(day: Period, month: PackedSheet, sheets: PackedSheet[]): PackedSheet {
-  return sheets.find(({ period }) => period === day) ?? month;
+export function loadDaySheets(db: Db, companyIds: string[], periods: Period[]): Promise<PackedSheet[]> {
+  return sheetsOf(selectSheets(db, companyIds, 'days', periods));
 }
 
 /** Adds each company's part of the filter's range to the sheet that `sheetOf` gives for it. */
@@ -63,21 +60,15 @@ async function addRange(
   sheetOf: (companyId: string) => Sheet,
 ): Promise<void> {
   const [from, to] = [periodOf(filter.from), periodOf(filter.to)];
-  const months = monthPeriods(from, to);
-  const eve = dayOfMonth(from) > 1 ? from - 1 : undefined;
-  const end = dayOfMonth(to) < daysInMonth(to) ? to : undefined;
-  const loaded = await loadSheets(db, filter.companyIds, kind, [
-    ...months,
-    ...[eve, end].filter((day) => day !== undefined),
-  ]);
-
-  for (const [companyId, sheets] of groupBy(loaded, (sheet) => sheet.companyId)) {
-    const sum = sheetOf(companyId);
-    for (const month of sheets) {
-      if (dayOfMonth(month.period) > 0) continue;
-      sum.addPacked(end && monthPeriod(end) === month.period ? asOf(end, month, sheets) : month);
-      if (eve && monthPeriod(eve) === month.period) sum.addPacked(asOf(eve, month, sheets), -1);
-    }
+  const eves = dayOfMonth(from) > 1 ? [from - 1] : [];
+  // A day with no copy of its own stands where its month does. So the last month counts only if the last day has no
+  // copy to take its place, and the first only if the eve has one, since otherwise all of it was sold before the range.
+  const query = selectSheets(db, filter.companyIds, kind, [...eves, ...monthPeriods(from, to), to]).where(
+    sql<boolean>`(period <> ${monthPeriod(to)} or copied_days < ${dayOfMonth(to)})
+      and (period <> ${monthPeriod(from)} or copied_days >= ${dayOfMonth(from) - 1})`,
+  );
+  for (const sheet of await sheetsOf(query)) {
+    sheetOf(sheet.companyId).addPacked(sheet, sheet.period === eves[0] ? -1 : 1);
   }
 }
 
