@@ -1,4 +1,5 @@
-import { groupBy, type AlertSubject, type InboxAlert, type Locale } from '@ffm/models';
+import { groupBy, type AlertSubject, type Centavos, type InboxAlert, type Locale } from '@ffm/models';
+import { sql } from 'kysely';
 import type { Db, Tables } from '../database/schema';
 import { toInstant } from '../local-time';
 import { viewersOf } from './audience';
@@ -19,6 +20,34 @@ interface StoredAlert {
 
 type AlertView = Omit<InboxAlert, 'cursor' | 'readAt'>;
 
+/** An import's alert may be about hundreds of companies, so they are read as one JSON text and named apart. */
+async function loadFigures(db: Db, alertIds: string[]): Promise<Map<string, NamedFigures[]>> {
+  const rows = await db
+    .selectFrom('alert_companies')
+    .select([
+      'alert_id',
+      sql<string>`string_agg('["' || company_id || '",' || count || ',' || total || ']', ',')`.as('list'),
+    ])
+    .where('alert_id', 'in', alertIds)
+    .groupBy('alert_id')
+    .execute();
+  const lists = rows.map((row) => [row.alert_id, JSON.parse(`[${row.list}]`) as [string, number, Centavos][]] as const);
+  const companyIds = new Set<string>();
+  for (const [, list] of lists) for (const [companyId] of list) companyIds.add(companyId);
+  const companies = await db
+    .selectFrom('companies')
+    .select((eb) => ['id', eb.fn.coalesce('trade_name', 'legal_name').as('name')])
+    .where('id', 'in', [...companyIds])
+    .execute();
+  const names = new Map(companies.map(({ id, name }) => [id, name]));
+  return new Map(
+    lists.map(([alertId, list]) => [
+      alertId,
+      list.map(([companyId, count, total]) => ({ companyId, count, total, name: names.get(companyId) ?? '' })),
+    ]),
+  );
+}
+
 async function loadAlerts(db: Db, ids: string[]): Promise<Map<string, StoredAlert>> {
   const alerts = await db
     .selectFrom('alerts')
@@ -35,14 +64,7 @@ async function loadAlerts(db: Db, ids: string[]): Promise<Map<string, StoredAler
     ])
     .where('alerts.id', 'in', ids)
     .execute();
-  const figures = await db
-    .selectFrom('alert_companies')
-    .innerJoin('companies', 'companies.id', 'alert_companies.company_id')
-    .select(['alert_id', 'company_id as companyId', 'count', 'total'])
-    .select((eb) => eb.fn.coalesce('trade_name', 'legal_name').as('name'))
-    .where('alert_id', 'in', ids)
-    .execute();
-  const figuresByAlert = groupBy(figures, (row) => row.alert_id);
+  const figuresByAlert = await loadFigures(db, ids);
   return new Map(
     alerts.map((row) => [
       row.id,
