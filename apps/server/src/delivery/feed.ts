@@ -116,7 +116,7 @@ export const storeFedOrders = defineWrite(
       replace: ['value', 'status', 'prep_minutes'],
     });
     await writing.insertMany('delivery_totals', totalsOf(rows, replaced).rows(), {
-      key: ['network_id', 'period', 'platform', 'company_id'],
+      key: ['network_id', 'company_id', 'period', 'platform'],
       add: MEASURES,
     });
     await raiseDeliveriesCancelled(writing, scope, cancelled);

@@ -61,13 +61,13 @@ export async function readTransaction(db: Db, scope: CompanyScope, id: string): 
 }
 
 function readEntries(db: Db, filter: Filter, query: TransactionQuery): Promise<EntryRow[]> {
-  let entries = db
-    .selectFrom('ledger_entries')
-    .selectAll()
-    // An account implies its network. Naming both would let SQLite pick the wider of the two indexes.
-    .where((is) => (query.accountId ? is('account_id', '=', query.accountId) : is('network_id', '=', filter.networkId)))
-    .where('company_id', 'in', filter.companyIds)
-    .where('date', '>=', filter.from);
+  const all = db.selectFrom('ledger_entries').selectAll().where('date', '>=', filter.from);
+  const [companyId, another] = filter.companyIds;
+  // A company or an account implies its network. Naming that too would let SQLite pick the widest index.
+  let entries =
+    companyId && !another ? all.where('company_id', '=', companyId) : all.where('company_id', 'in', filter.companyIds);
+  if (query.accountId) entries = entries.where('account_id', '=', query.accountId);
+  else if (another) entries = entries.where('network_id', '=', filter.networkId);
   if (query.direction) entries = entries.where('direction', '=', query.direction);
   // One upper bound only, so that the index is entered at the cursor.
   const after = query.cursor ? readCursor(query.cursor, ['text', 'integer', 'text']) : undefined;

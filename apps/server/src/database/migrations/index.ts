@@ -10,6 +10,7 @@ import { createFileLayoutTables } from './0008-file-layouts';
 import { addYearSheets } from './0009-sales-years';
 import { packLedgerTotals } from './0010-ledger-sheets';
 import { countInvoicesOfIssuers } from './0011-invoice-counts';
+import { orderBooksByCompany } from './0012-books-by-company';
 
 /** Applied in the order of their names. A released one never changes. */
 export const schemaChanges: Record<string, SchemaChange> = {
@@ -24,4 +25,5 @@ export const schemaChanges: Record<string, SchemaChange> = {
   '0009-sales-years': addYearSheets,
   '0010-ledger-sheets': packLedgerTotals,
   '0011-invoice-counts': countInvoicesOfIssuers,
+  '0012-books-by-company': orderBooksByCompany,
 };

@@ -1,5 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createStorage } from '../../../test/storage';
+import { readDeliveryReport } from '../../delivery/report';
+import { totalsOf } from '../../delivery/totals';
 import { readAccountTotals, verifyLedgerTotals } from '../../ledger/totals';
 import { PeriodTotals } from '../../period-totals';
 import { DailySales } from '../../sales/rollups/daily-sales';
@@ -75,4 +77,19 @@ test('stored ledger totals become sheets that equal the entries', async () => {
     { accountId: 'rent', credit: { amount: 20, entries: 1 }, debit: { amount: 40_100, entries: 2 } },
     { accountId: 'takings', credit: { amount: 3000, entries: 1 }, debit: { amount: 0, entries: 0 } },
   ]);
+});
+
+test('stored delivery totals keep every figure in their new order', async () => {
+  const order = { network_id: 'n', platform: 'iFood', date: '2024-03-10', value: 1000, prep_minutes: 12 };
+  const orders = [
+    { ...order, company_id: 'a', status: 'delivered' },
+    { ...order, company_id: 'b', status: 'cancelled', prep_minutes: null },
+  ];
+  const db = await upgraded({ delivery_totals: totalsOf(orders).rows() });
+  expect(await readDeliveryReport(db, filter)).toMatchObject({
+    orders: 2,
+    value: '10.00',
+    statuses: { received: 0, preparing: 0, dispatched: 0, delivered: 1, cancelled: 1 },
+    averagePrepMinutes: 12,
+  });
 });
