@@ -95,18 +95,19 @@ test.describe('on a small phone', () => {
     const seen = new Set<string>();
     let text = '';
     while (!text.includes('FIM DAS OBSERVAÇÕES')) {
-      text = await sheet.innerText();
-      for (const name of text.match(/Produto \d+|Nº \d+ · VENC/g) ?? []) seen.add(name);
       expect(await overflowing(page)).toEqual([]);
       expect(await sheet.getByTestId('danfe-item').count()).toBeLessThan(100);
-      await sheet.evaluate(async (list) => {
+      text = await sheet.evaluate(async (list: HTMLElement) => {
+        const drawn = list.innerText;
         // Moves on only when the list has drawn down to the foot of the window.
         const lowest = Math.max(
           ...[...list.querySelectorAll('[dir]')].map((text) => text.getBoundingClientRect().bottom),
         );
         list.scrollTop += Math.max(Math.min(lowest, innerHeight) - 500, 0);
         await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+        return drawn;
       });
+      for (const name of text.match(/Produto \d+|Nº \d+ · VENC/g) ?? []) seen.add(name);
     }
     expect(seen.size).toBe(990 + 120);
     expect(text).toContain(AT_THE_LIMITS.notes);
@@ -126,7 +127,7 @@ test('on a desktop, one click reaches the items, whose headings stay in view', a
   await expect(shown(page, 'Produto 1')).toBeInViewport();
   await page.getByTestId('danfe').evaluate((list) => list.scrollBy(0, 10_000));
   await expect(shown(page, 'Produto 1')).toHaveCount(0);
-  await expect(shown(page, 'CFOP')).toBeInViewport();
+  await expect(shown(page, 'CFOP').last()).toBeInViewport();
   await expectAccessible(page);
 });
 

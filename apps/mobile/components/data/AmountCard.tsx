@@ -9,15 +9,25 @@ import { useFormat } from '@/hooks/core/useFormat';
 import { space, useIsWide } from '@/styles/theme';
 import { IconLine, RecordCard } from './RecordCard';
 
-interface AmountProps extends Pick<AppTextProps, 'variant' | 'color'> {
+/** Any larger, hundreds of millions would not fit across a small phone. */
+const LARGEST_AMOUNT_SCALE = 1.25;
+
+interface AmountProps extends Pick<AppTextProps, 'variant' | 'color' | 'testID'> {
   amount: Money;
   /** It counts in no total, so it is struck through. */
   isVoid?: boolean;
 }
 
-export function Amount({ amount, isVoid, color, variant = 'heading' }: AmountProps): ReactElement {
+export function Amount({ amount, isVoid, color, variant = 'heading', testID }: AmountProps): ReactElement {
   return (
-    <AppText variant={variant} color={isVoid ? 'soft' : color} figures style={isVoid && styles.struck}>
+    <AppText
+      testID={testID}
+      maxFontSizeMultiplier={LARGEST_AMOUNT_SCALE}
+      variant={variant}
+      color={isVoid ? 'soft' : color}
+      figures
+      style={isVoid && styles.struck}
+    >
       {useFormat().money(amount)}
     </AppText>
   );

@@ -1,6 +1,7 @@
 import type { ImportBatch } from '@ffm/models';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Amount } from '@/components/data/AmountCard';
 import { SummaryBox } from '@/components/data/SummaryBox';
 import { ValueRow } from '@/components/data/ValueRow';
 import { AppText } from '@/components/ui/AppText';
@@ -30,9 +31,7 @@ export function Tally({ batch }: { batch: ImportBatch }): ReactElement {
         <AppText variant="small" color="soft">
           {t(`imports.tally.total.${kind}`)}
         </AppText>
-        <AppText testID="import-total" variant="headline" color={status === 'undone' ? 'soft' : 'text'} figures>
-          {format.money(total)}
-        </AppText>
+        <Amount testID="import-total" variant="headline" amount={total} isVoid={status === 'undone'} />
       </Pile>
       {period && <ValueRow label={t('imports.tally.period')} value={format.range(period)} />}
       <ValueRow

@@ -36,8 +36,8 @@ export function InvoiceOverview({ invoice, onShowItems, onShowPrices }: Props): 
         <Amount variant="headline" amount={invoice.totalValue} isVoid={isVoid(invoice)} />
         <InvoicePills invoice={invoice} />
       </Row>
-      <Row>
-        <AppText variant="small" color="soft" grow>
+      <Row wrap>
+        <AppText variant="small" color="soft" style={styles.place}>
           {joinPresent([format.date(invoice.issueDate), nameOf(invoice.companyId)], ' · ')}
         </AppText>
         <Tappable onPress={onShowItems} style={styles.jump}>
@@ -73,5 +73,6 @@ export function InvoiceOverview({ invoice, onShowItems, onShowPrices }: Props): 
 }
 
 const styles = StyleSheet.create({
+  place: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   jump: { marginVertical: -space.sm },
 });

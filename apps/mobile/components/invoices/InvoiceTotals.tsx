@@ -48,7 +48,7 @@ export function InvoiceTotals({ summary }: { summary: InvoiceSummary }): ReactEl
               </AppText>
               <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} />
             </Row>
-            <AppText variant="small" figures>
+            <AppText variant="small" figures style={styles.total}>
               {format.money(purchases.taxTotal)}
             </AppText>
           </Row>
@@ -79,5 +79,6 @@ export function InvoiceTotals({ summary }: { summary: InvoiceSummary }): ReactEl
 
 const styles = StyleSheet.create({
   taxes: { marginVertical: -space.md },
+  total: { marginLeft: 'auto' },
   each: { paddingLeft: space.md },
 });

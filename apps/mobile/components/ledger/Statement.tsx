@@ -39,8 +39,10 @@ export function Statement({ pnl }: { pnl: Pnl }): ReactElement {
           </Branch>
         </View>
       ))}
-      <Row accessible wrap justify="space-between" style={styles.result}>
-        <AppText variant="heading">{t('ledger.pnl.result')}</AppText>
+      <Row accessible wrap justify="flex-end" style={styles.result}>
+        <AppText variant="heading" style={styles.name}>
+          {t('ledger.pnl.result')}
+        </AppText>
         <AppText variant="heading" color={toCentavos(pnl.result) < 0 ? 'danger' : 'success'} figures>
           {format.money(pnl.result)}
         </AppText>

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
 import { useAccountChoices } from '@/hooks/ledger/useChart';
 import type { Narrowing } from '@/hooks/ledger/useTransactions';
+import { space } from '@/styles/theme';
 
 interface Props {
   value: Narrowing;
@@ -19,13 +20,15 @@ export function TransactionFilters({ value, onChange }: Props): ReactElement {
   const accounts = useAccountChoices();
   const accountId = value.accountId ?? '';
   return (
-    <Row gap="xs" justify="space-between">
-      <Chip
-        kind="menu"
-        label={accounts.find((account) => account.value === accountId)?.label ?? t('ledger.entry.account')}
-        selected={accountId !== ''}
-        onPress={() => setOpen(true)}
-      />
+    <Row wrap gap="none" style={styles.bar}>
+      <Row style={styles.account}>
+        <Chip
+          kind="menu"
+          label={accounts.find((account) => account.value === accountId)?.label ?? t('ledger.entry.account')}
+          selected={accountId !== ''}
+          onPress={() => setOpen(true)}
+        />
+      </Row>
       <Row role="radiogroup" aria-label={t('ledger.entry.direction')} gap="xs" style={styles.whole}>
         {[undefined, ...directionSchema.options].map((direction) => (
           <Chip
@@ -50,5 +53,8 @@ export function TransactionFilters({ value, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  bar: { columnGap: space.xs },
+  // With large text the directions move under it, instead of squeezing it out.
+  account: { flexGrow: 1, flexShrink: 1, flexBasis: 84, minWidth: 0 },
   whole: { flexShrink: 0 },
 });
