@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import { MAX_UPLOAD_BYTES, MAX_UPLOAD_FILES, uploadFieldsSchema } from '@ffm/models';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -44,7 +45,9 @@ async function readParts(
 
 async function receiveUpload(request: FastifyRequest, declared: number): Promise<Upload> {
   request.socket.setTimeout(MAX_SILENCE_MS);
-  const { fields, files } = await readParts(request, declared)
+  const reading = readParts(request, declared);
+  // The parser would wait forever for a client that left before it began.
+  const { fields, files } = await Promise.race([reading, finished(request.raw).then(() => reading)])
     .finally(() => request.socket.setTimeout(0))
     .catch((error: FastifyError) => {
       // A browser reads the refusal only after it has sent everything.
