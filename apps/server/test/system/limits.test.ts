@@ -64,12 +64,32 @@ test('the cap on memory holds for buffers in worker threads', async () => {
 
 const nested = (depth: number) => '<a>'.repeat(depth) + '</a>'.repeat(depth);
 const zipsDeep = (depth: number): TestFile => zipOf([depth > 1 ? zipsDeep(depth - 1) : invoiceFile(1)]);
+const invoices = (count: number) => times(count, (index) => invoiceFile(index + 1));
+const largestInvoices = (count: number) => times(count, (index) => invoiceOfSize(index + 1, 5 * MB));
+const fullFiles = (count: number) => times(count, (index) => csvOf(salesRows(20_000, { firstId: index * 20_000 + 1 })));
 const text = (bytes: string) => ({ name: 'rows.csv', bytes });
+const wide = (filler: string) => salesRows(20_000, { columns: 256, filler });
 
 // prettier-ignore
 const uploads: [limit: string, kind: string, tries: [make: () => TestFile | TestFile[], outcome: number | string][]][] = [
+  ['100 MB', 'sales', [
+    [() => csvOf(wide('x'.repeat(19))), 20_000],
+    [() => text('x'.repeat(100 * MB + 1)), 'upload_too_large'],
+  ]],
+  ['100 MB of quoted cells', 'sales', [[() => csvOf(wide(`"${'x'.repeat(17)}"`)), 20_000]]],
   ['5,000 files', 'invoice', [
+    [() => invoices(5000), 5000],
     [() => times(5001, () => text('x')), 'upload_too_large'],
+    [() => times(50_000, () => text('x')), 'upload_too_large'],
+  ]],
+  ['5,000 documents in ZIPs', 'invoice', [
+    [() => zipOf(invoices(5001)), 'too_many_documents'],
+    [() => zipOf(times(60_000, (index) => ({ name: `${index}.xml`, bytes: '' }))), 'too_many_documents'],
+  ]],
+  ['200 MB unpacked', 'invoice', [
+    [() => zipOf(largestInvoices(40)), 40],
+    [() => zipOf([...largestInvoices(40), invoiceFile(41)]), 'unpacked_too_large'],
+    [() => Array(100).fill(zipOf([{ name: 'inner.zip', bytes: new Uint8Array(199 * MB) }])), 'unpacked_too_large'],
   ]],
   ['three levels of ZIP', 'invoice', [
     [() => zipsDeep(3), 1],
@@ -77,7 +97,9 @@ const uploads: [limit: string, kind: string, tries: [make: () => TestFile | Test
     [() => zipsDeep(500), 'zip_too_deep'],
   ]],
   ['5 MB of XML', 'invoice', [
+    [() => invoiceWith(1, '<a/>'.repeat(1.24 * MB)), 1],
     [() => invoiceOfSize(1, 5 * MB + 1), 'xml_too_large'],
+    [() => invoiceOfSize(1, 99 * MB), 'xml_too_large'],
   ]],
   ['32 levels of XML', 'invoice', [
     [() => invoiceWith(1, nested(29)), 1],
@@ -89,18 +111,35 @@ const uploads: [limit: string, kind: string, tries: [make: () => TestFile | Test
     [() => sheetOf(salesRows(20_001)), 'too_many_rows'],
     [() => workbookOf('<row r="1048576"><c r="IV1048576"><v>1</v></c></row>'), 'too_many_rows'],
   ]],
+  ['200,000 rows in an upload', 'sales', [
+    [() => fullFiles(10), 200_000],
+    [() => [...fullFiles(10), csvOf(salesRows(1))], 'too_many_upload_rows'],
+    [() => Array(100).fill(fullFiles(1)[0]), 'too_many_upload_rows'],
+  ]],
   ['256 columns', 'sales', [
     [() => csvOf(salesRows(1, { columns: 257, filler: 'x' })), 'file_too_wide'],
+    [() => csvOf(salesRows(8000, { columns: 5000, filler: 'x' })), 'file_too_wide'],
     [() => sheetOf(salesRows(1, { columns: 257, filler: 'x' })), 'file_too_wide'],
     [() => workbookOf('<row r="50000"><c r="XFD50000"><v>1</v></c></row>'), 'file_too_wide'],
   ]],
   ['the length of a line and a cell', 'sales', [
     [() => csvOf(salesRows(1, { columns: 6, filler: 'x'.repeat(65_000) })), 1],
     [() => csvOf(salesRows(1, { columns: 6, filler: 'x'.repeat(65_536) })), 'file_not_a_table'],
+    [() => text('x'.repeat(99 * MB)), 'file_not_a_table'],
+  ]],
+  ['the size of a workbook', 'sales', [
+    [() => sheetOf(wide('1')), 20_000],
+    [() => workbookOf(' '.repeat(200 * MB)), 'unpacked_too_large'],
   ]],
   ['the places of cells in a workbook', 'sales', [
+    [() => workbookOf(`<row>${'<c><v>1</v></c>'.repeat(13 * MB)}</row>`), 'file_damaged_spreadsheet'],
     [() => workbookOf(`<row note="${'>'.repeat(500)}" r="4e9"/>`), 'file_damaged_spreadsheet'],
     [() => workbookOf('<row r="1"><c r="zzzzzz1"><v>1</v></c></row>'), 'file_damaged_spreadsheet'],
+    [() => workbookOf('<row/>'.repeat(33 * MB)), 'too_many_rows'],
+  ]],
+  ['the strings and nesting of a workbook', 'sales', [
+    [() => workbookOf('', '<si/>'.repeat(39 * MB)), 'too_many_rows'],
+    [() => workbookOf(nested(28 * MB)), 'file_damaged_spreadsheet'],
   ]],
 ];
 
