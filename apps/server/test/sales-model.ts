@@ -18,7 +18,7 @@ interface ModelRecord {
   /** As it was first mentioned. */
   sale: ModelSale;
   versions: { supplier: string; source: string; sale: ModelSale }[];
-  cancelledBy: string[];
+  cancelledBy: { supplier: string; total: number }[];
 }
 
 export function identityOf(sale: ModelSale) {
@@ -40,7 +40,7 @@ export class SalesModel {
     const countedBefore = this.counted().length;
     const cancellations = sales.filter((sale) => sale.cancelled && sale.id !== null);
     const early = cancellations.filter((sale) => !this.records.some(({ identity }) => identity === identityOf(sale)));
-    for (const sale of cancellations) this.recordOf(sale).cancelledBy.push(batch);
+    for (const sale of cancellations) this.recordOf(sale).cancelledBy.push({ supplier: batch, total: sale.total });
     this.cancelRefunds(sales);
     const cancelled = countedBefore - this.counted().length;
 
@@ -68,17 +68,22 @@ export class SalesModel {
   }
 
   feed(sales: ModelSale[]) {
-    for (const sale of sales) {
-      const { versions, cancelledBy } = this.recordOf(sale);
-      if (sale.cancelled) cancelledBy.push('feed');
-      else versions.push({ supplier: 'feed', source: 'feed', sale });
+    const lacksFeed = (claims) => claims.every(({ supplier }) => supplier !== 'feed');
+    for (const sale of sales.filter(({ cancelled }) => cancelled)) {
+      const { cancelledBy } = this.recordOf(sale);
+      if (lacksFeed(cancelledBy)) cancelledBy.push({ supplier: 'feed', total: sale.total });
+    }
+    this.cancelRefunds(sales);
+    for (const sale of sales.filter(({ cancelled }) => !cancelled)) {
+      const { versions } = this.recordOf(sale);
+      if (lacksFeed(versions)) versions.push({ supplier: 'feed', source: 'feed', sale });
     }
   }
 
   undo(batch: string) {
     for (const record of this.records) {
       record.versions = record.versions.filter(({ supplier }) => supplier !== batch);
-      record.cancelledBy = record.cancelledBy.filter((supplier) => supplier !== batch);
+      record.cancelledBy = record.cancelledBy.filter(({ supplier }) => supplier !== batch);
     }
     this.records = this.records.filter(({ versions, cancelledBy }) => versions.length + cancelledBy.length > 0);
   }
@@ -96,12 +101,27 @@ export class SalesModel {
       ...sales.filter(({ cancelled }) => !cancelled),
       ...stored.filter((refund) => sales.some((sale) => sale.cancelled && isBehind(sale, refund))),
     ].filter(({ total }) => total < 0);
-    const known = [...sales, ...this.records.map(({ sale }) => sale)];
+    const mentions = [
+      ...sales,
+      ...this.records.flatMap(({ sale, versions, cancelledBy }) => [
+        ...versions.map((version) => version.sale),
+        ...cancelledBy.map(({ total }) => ({ ...sale, total, cancelled: true })),
+      ]),
+    ];
     for (const refund of refunds) {
-      const [latest] = known.filter((sale) => isBehind(sale, refund)).sort((a, b) => b.date.localeCompare(a.date));
-      const cancelledBy =
-        (latest && this.records.find(({ identity }) => identity === identityOf(latest))?.cancelledBy) ?? [];
-      if (cancelledBy.length > 0) this.recordOf(refund).cancelledBy.push(...cancelledBy);
+      const behind = mentions.filter((sale) => isBehind(sale, refund)).sort((a, b) => b.total - a.total);
+      const dates = [...new Set(behind.map(({ date }) => date))].sort().reverse();
+      const [latest, earlier] = dates.map((date) => behind.find((sale) => sale.date === date));
+      const isLate =
+        dates.length === 2 &&
+        latest.total === earlier.total &&
+        behind.every(({ date, cancelled }) => cancelled || date !== latest.date);
+      const own = isLate ? earlier : (!earlier || latest.date === refund.date) && latest;
+      const cancelledBy = (own && this.records.find(({ identity }) => identity === identityOf(own))?.cancelledBy) || [];
+      if (cancelledBy.length > 0)
+        this.recordOf(refund).cancelledBy.push(
+          ...cancelledBy.map(({ supplier }) => ({ supplier, total: refund.total })),
+        );
     }
   }
 

@@ -27,6 +27,8 @@ export interface SaleInFile extends IncomingSale {
    * A cancelled sale's rows are already in `rowsIgnored`.
    */
   lines: number[];
+  /** Cancelled by sending the money back. */
+  isReversal?: boolean;
 }
 
 export const NFCE_SOURCE = 'nfce';

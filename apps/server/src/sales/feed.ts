@@ -1,10 +1,12 @@
 import { divideRounded, toCentavos, toScaled, type FedSale, type FeedReceipt } from '@ffm/models';
 import { recordFeedKeyUse } from '../alerts/feed-keys';
+import type { SaleInFile } from '../files/readings';
 import type { FeedScope } from '../http/scope';
 import { localTimeOf, type LocalTime } from '../local-time';
 import { defineWrite } from '../workers/tasks';
 import { exact, sumOf } from './exact';
-import { QUANTITY_SCALE, type IncomingItem, type IncomingSale } from './incoming';
+import { QUANTITY_SCALE, type IncomingItem } from './incoming';
+import { cancelRefunds } from './linked/refunds';
 import { FEED_SOURCE } from './store/claims';
 import type { Outcome } from './store/compare';
 import { storeSales } from './store/store-sales';
@@ -18,8 +20,9 @@ export const storeFedSales = defineWrite(
   'sales.feed',
   async (writing, { scope, sales }: { scope: FeedScope; sales: FedSale[] }): Promise<FeedReceipt> => {
     await recordFeedKeyUse(writing, scope);
-    const offer = { source: FEED_SOURCE, sales: sales.map((sale) => toIncoming(sale, scope)) };
-    const verdicts = await storeSales(writing, scope, { offers: [offer] });
+    const sent = { name: FEED_SOURCE, source: FEED_SOURCE, sales: sales.map((sale) => toIncoming(sale, scope)) };
+    const { offers } = await cancelRefunds(writing.tx, scope.networkId, [sent]);
+    const verdicts = (await storeSales(writing, scope, { offers: [sent, ...offers] })).slice(0, sales.length);
     const accepted = verdicts.filter(({ outcome }) => ACCEPTED.includes(outcome)).length;
     return {
       accepted,
@@ -29,7 +32,7 @@ export const storeFedSales = defineWrite(
   },
 );
 
-function toIncoming(sale: FedSale, { companyId, timeZone }: FeedScope): IncomingSale {
+function toIncoming(sale: FedSale, { companyId, timeZone }: FeedScope): SaleInFile {
   const parts = sale.payments.map(({ paymentMethod, amount }) => ({
     segment: sale.segment ?? null,
     paymentMethod,
@@ -47,6 +50,7 @@ function toIncoming(sale: FedSale, { companyId, timeZone }: FeedScope): Incoming
     parts,
     items: sumOf(parts, ({ amount }) => amount) < 0 ? items.map(returned) : items,
     cancelled: sale.cancelled ?? false,
+    lines: [],
   };
 }
 

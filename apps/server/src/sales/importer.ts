@@ -16,7 +16,8 @@ import type { Importer } from '../imports/importer';
 import { sumOf } from './exact';
 import type { FileOffer } from './linked/cancellation';
 import { linkNfceEvents } from './linked/nfce-events';
-import { cancelRefunds } from './linked/refunds';
+import { cancelRefunds, findLateReversals } from './linked/refunds';
+import { pairReversals } from './linked/reversals';
 import { distinct } from './maps';
 import { judge, loadComparison, type Outcome, type Verdict } from './store/compare';
 import { storeSales } from './store/store-sales';
@@ -34,8 +35,8 @@ type FileVerdict = Verdict<SaleInFile>;
 export const salesImporter: Importer<SalesPayload> = {
   async inspect(db, scope, upload) {
     const { files, errors, warnings, tables, rowsFailed, rowsIgnored } = await readSalesUpload(db, scope, upload);
-    const linked = await withLinkedCancellations(db, scope.networkId, files);
     const payload = { files, rowsFailed, rowsIgnored };
+    const linked = await withLinkedCancellations(db, scope.networkId, payload);
     const comparison = await loadComparison(db, scope, linked.offers);
     const verdicts = judge(comparison, false);
     const cancelled = verdicts.flatMap((verdict) => verdict.cancelled ?? []);
@@ -43,9 +44,9 @@ export const salesImporter: Importer<SalesPayload> = {
       ({ outcome, sale }) => outcome === 'held_back' || (outcome === 'duplicate' && sale.externalId === null),
     );
     return {
-      tally: tallyOf(verdicts, payload),
+      tally: tallyOf(verdicts, linked),
       findings: {
-        errors: withConflicts(errors, files, verdicts),
+        errors: withConflicts(errors, linked.files, verdicts),
         warnings: [...warnings, ...linked.warnings],
         tables,
         keepable: keepableOf(verdicts, mayKeepMore ? judge(comparison, true) : verdicts),
@@ -57,15 +58,15 @@ export const salesImporter: Importer<SalesPayload> = {
   },
 
   async commit(writing, scope, { batchId, fileName, fileCount, payload, keepDuplicates }) {
-    const { offers } = await withLinkedCancellations(writing.tx, scope.networkId, payload.files);
+    const linked = await withLinkedCancellations(writing.tx, scope.networkId, payload);
     const verdicts = await storeSales(writing, scope, {
-      offers,
+      offers: linked.offers,
       batch: { id: batchId, keepDuplicates },
     });
     const changes = [...having(verdicts, 'added', 'cancels'), ...earlyIn(verdicts)];
     if (changes.length === 0) throw new ApiError('nothing_to_import');
 
-    const tally = tallyOf(verdicts, payload);
+    const tally = tallyOf(verdicts, linked);
     const figures = [...groupBy(changes, ({ sale }) => sale.companyId)].map(([companyId, ofCompany]) => {
       const added = having(ofCompany, 'added');
       return { companyId, count: added.length, total: totalIn(added) };
@@ -89,11 +90,20 @@ export const salesImporter: Importer<SalesPayload> = {
 async function withLinkedCancellations(
   db: Db,
   networkId: string,
-  files: SalesFile[],
-): Promise<{ offers: FileOffer[]; warnings: ImportProblem[] }> {
-  const ofEvents = await linkNfceEvents(db, networkId, files);
-  const { offers, warnings } = await cancelRefunds(db, networkId, files);
-  return { offers: [...files, ...ofEvents, ...offers], warnings };
+  payload: SalesPayload,
+): Promise<SalesPayload & { offers: FileOffer[]; warnings: ImportProblem[] }> {
+  const ofEvents = await linkNfceEvents(db, networkId, payload.files);
+  const refunds = await cancelRefunds(db, networkId, payload.files);
+  const late = await findLateReversals(db, networkId, payload.files);
+  const paired = payload.files.map((file) => pairReversals(file, (sale) => refunds.isLinked(sale) || late.has(sale)));
+  const files = paired.map(({ file }) => file);
+  return {
+    files,
+    rowsFailed: payload.rowsFailed,
+    rowsIgnored: payload.rowsIgnored + sumOf(paired, ({ rowsIgnored }) => rowsIgnored),
+    offers: [...files, ...ofEvents, ...refunds.offers],
+    warnings: [...refunds.warnings, ...paired.flatMap(({ warnings }) => warnings)],
+  };
 }
 
 function isStated({ sale }: FileVerdict): boolean {

@@ -36,6 +36,8 @@ export interface IncomingSale {
   items: IncomingItem[];
   /** Takes out the stored sale of this identity instead of adding one. */
   cancelled: boolean;
+  /** Lets a cancellation with no id take out one identical record. */
+  cancelsTwin?: boolean;
 }
 
 export function totalOf(sale: IncomingSale): Centavos {

@@ -1,12 +1,11 @@
 import { divideRounded, type Centavos, type TotalsMode } from '@ffm/models';
-import type { IncomingItem, IncomingPart } from '../../sales/incoming';
+import { totalOf, type IncomingItem, type IncomingPart } from '../../sales/incoming';
 import type { ReadingContext } from '../context';
 import { Fault } from '../problems';
 import type { SaleInFile, SalesReading } from '../readings';
 import type { Table } from '../tables/table';
 import { TableReader } from '../tables/table-reader';
 import { applyCancelledRows } from './cancelled-rows';
-import { pairReversals } from './reversals';
 import { readSaleRows, type SaleRow } from './rows';
 import { groupIntoTickets, rowsWith, type Ticket } from './tickets';
 import { addsUpTo, decideTotalsMode, hasOneAmount, listedValueOf } from './totals-mode';
@@ -18,10 +17,10 @@ export function readSalesTable(table: Table, context: ReadingContext, reading: S
     tickets,
     table.chosen.cancellationMode ?? table.remembered.cancellationMode,
   );
-  pairReversals(tickets);
   const mode = table.chosen.totalsMode ?? decideTotalsMode(tickets, table.remembered.totalsMode);
   const sales: SaleInFile[] = [];
   let sum = 0;
+  let reversed = 0;
 
   for (const ticket of tickets) {
     const live = rowsWith('live', ticket);
@@ -35,11 +34,16 @@ export function readSalesTable(table: Table, context: ReadingContext, reading: S
     if (!isTicket(rows)) continue;
     const sale = toSale(rows, mode === 'per_sale' ? repeatedTotalOf(ticket, rows) : null);
     sales.push(sale);
-    if (!sale.cancelled) sum += sale.parts.reduce((total, { amount }) => total + amount, 0);
+    if (!sale.cancelled) sum += totalOf(sale);
+    else if (rows.some(({ isReversal }) => isReversal)) {
+      sale.isReversal = true;
+      reversed += totalOf(sale);
+    }
   }
 
   reading.files.push({ name: table.layout.file, source: table.layout.signature, sales });
-  const statedTotal = reader.checkTotal('total', sum);
+  // Beside their refunds, reversed sales are part of the file's own total.
+  const statedTotal = reader.checkTotal('total', sum, sum + reversed);
   reader.report(reading, { statedTotal, cancellationMode, totalsMode: mode === 'ambiguous' ? null : mode });
 }
 

@@ -9,7 +9,7 @@ import { numberOf } from '../store/claims';
 import { searchClaims, type Search } from '../store/search';
 import { impliedCancellation, type FileOffer } from './cancellation';
 
-const MAX_DAYS_TO_REFUND = 90;
+export const MAX_DAYS_TO_REFUND = 90;
 
 interface Listed {
   file: SalesFile;
@@ -25,57 +25,72 @@ interface Mention {
   supplier?: number;
 }
 
+/** All that is said of one day's sale of a number. */
+interface Namesake {
+  date: LocalDate;
+  /** Zero where nothing gave it. */
+  total: Centavos;
+  /** False where only its cancellation has come. */
+  isSupplied: boolean;
+  cancelledBy: Mention['supplier'][];
+}
+
+export interface RefundLinks {
+  offers: FileOffer[];
+  warnings: ImportProblem[];
+  /** Whether a refund of the upload has found its sale, or a sale its refund. */
+  isLinked(sale: SaleInFile): boolean;
+}
+
 /**
- * A cancelled sale is out already, so the money that goes back for it must not lower the total again. A refund belongs
- * to the latest sale of its terminal and id, and is cancelled with it, whichever of the two is imported first.
+ * A cancelled sale is out already, so the money that goes back for it must not lower the total again. A refund under
+ * its sale's terminal and id is cancelled with that sale, whichever of the two comes first.
  */
-export async function cancelRefunds(
-  db: Db,
-  networkId: string,
-  files: SalesFile[],
-): Promise<{ offers: FileOffer[]; warnings: ImportProblem[] }> {
+export async function cancelRefunds(db: Db, networkId: string, files: SalesFile[]): Promise<RefundLinks> {
   const listed = listNumbered(files, (sale) => sale.cancelled || totalOf(sale) < 0);
   const cancellations = listed.filter(({ total }) => total >= 0);
   const refunds = [
     ...listed.filter(({ sale }) => !sale.cancelled),
     ...(await findStoredRefunds(db, networkId, cancellations)),
   ];
-  if (refunds.length === 0) return { offers: [], warnings: [] };
+  if (refunds.length === 0) return { offers: [], warnings: [], isLinked: () => false };
 
-  const ids = new Set(refunds.map(({ sale }) => idOf(sale)));
-  const namesakes = listNumbered(files, (sale) => ids.has(idOf(sale)) && totalOf(sale) >= 0);
-  const uploaded = groupBy(namesakes, keyOf);
-  const stored = await searchClaims(
-    db,
-    networkId,
-    refunds.map(({ sale }) => searchFrom(sale, -MAX_DAYS_TO_REFUND)),
-  );
-  const voided = refunds.flatMap((refund, index) => {
-    const { from, to } = searchFrom(refund.sale, -MAX_DAYS_TO_REFUND);
-    const inUpload = (uploaded.get(keyOf(refund)) ?? [])
-      .filter(({ sale }) => sale.date >= from && sale.date <= to)
-      .map(({ sale, total }): Mention => ({ date: sale.date, cancels: Number(sale.cancelled), total }));
-    const sale = latestCancelled([...(stored[index] ?? []), ...inUpload]);
-    return sale && (sale.total === 0 || -refund.total <= sale.total) ? [{ refund, sale }] : [];
+  const namesakes = await findNamesakes(db, networkId, files, refunds);
+  const links = refunds.flatMap((refund, index) => {
+    const sale = saleOf(refund, namesakes[index] ?? []);
+    return sale ? [{ refund, sale }] : [];
   });
+  const voided = links.filter(({ sale }) => sale.cancelledBy.length > 0);
+  const bySale = groupBy(voided, ({ refund, sale }) => `${sale.date} ${keyOf(refund)}`);
+  const linkedRefunds = new Set(links.map(({ refund }) => refund.sale));
 
   return {
     offers: voided.flatMap(({ refund, sale }) =>
-      sale.suppliers.map((supplier) => impliedCancellation(refund.file, refund.sale, supplier)),
+      sale.cancelledBy.map((supplier) => impliedCancellation(refund.file, refund.sale, supplier)),
     ),
-    warnings: [...groupBy(voided, ({ refund, sale }) => `${sale.date} ${keyOf(refund)}`).values()].flatMap((ofSale) => {
+    warnings: [...bySale.values()].flatMap((ofSale) => {
       const [{ refund, sale }] = ofSale;
       const byDay = new Map(ofSale.map(({ refund }) => [refund.sale.date, -refund.total]));
       const refunded = sumOf([...byDay.values()], (amount) => amount);
       if (sale.total === 0 || refunded === sale.total) return [];
-      const values = {
-        value: shorten(refund.sale.externalId ?? ''),
-        total: toMoney(sale.total),
-        refund: toMoney(refunded),
-      };
-      return new Fault('refund_of_cancelled_sale', values).at(refund.file.name, refund.sale.lines[0] ?? null);
+      return refundWarning(refund.sale, sale.total, refunded).at(refund.file.name, refund.sale.lines[0] ?? null);
     }),
+    isLinked: (sale) => linkedRefunds.has(sale) || (sale.cancelled && bySale.has(`${sale.date} ${keyOf({ sale })}`)),
   };
+}
+
+/** The reversed rows that are dated after their sale, which therefore stands for its refund to take out. */
+export async function findLateReversals(db: Db, networkId: string, files: SalesFile[]): Promise<Set<SaleInFile>> {
+  const reversed = listNumbered(files, ({ isReversal }) => isReversal === true);
+  if (reversed.length === 0 || !files.some(({ sales }) => sales.some((sale) => totalOf(sale) < 0))) return new Set();
+  const namesakes = await findNamesakes(db, networkId, files, reversed);
+  const stands = (ofNumber: Namesake[] = []): boolean => isCancelledLate(ofNumber) && !ofNumber[1]?.cancelledBy.length;
+  return new Set(reversed.filter((_, index) => stands(namesakes[index])).map(({ sale }) => sale));
+}
+
+export function refundWarning({ externalId }: SaleInFile, total: Centavos, refunded: Centavos): Fault {
+  const values = { value: shorten(externalId ?? ''), total: toMoney(total), refund: toMoney(refunded) };
+  return new Fault('refund_of_cancelled_sale', values);
 }
 
 function listNumbered(files: SalesFile[], isWanted: (sale: SaleInFile) => boolean): Listed[] {
@@ -92,7 +107,7 @@ function idOf(sale: SaleInFile): string {
   return codeKeyOf(sale.externalId ?? '');
 }
 
-function keyOf({ sale }: Listed): string {
+function keyOf({ sale }: Pick<Listed, 'sale'>): string {
   return `${sale.companyId} ${numberOf(sale)}`;
 }
 
@@ -123,16 +138,51 @@ async function findStoredRefunds(db: Db, networkId: string, cancellations: Liste
   );
 }
 
-/** The latest sale, if it is cancelled, and by whom. Its total is zero where nothing gave it. */
-function latestCancelled(
-  mentions: Mention[],
-): { date: LocalDate; total: Centavos; suppliers: Mention['supplier'][] } | null {
-  const date = mentions.reduce((latest, mention) => (mention.date > latest ? mention.date : latest), '');
-  const ofSale = mentions.filter((mention) => mention.date === date);
-  const suppliers = distinct(
-    ofSale.filter(({ cancels }) => cancels),
-    ({ supplier }) => supplier,
+/** For each record, the sales of its number in the days up to it, stored or in the upload, the latest first. */
+async function findNamesakes(db: Db, networkId: string, files: SalesFile[], records: Listed[]): Promise<Namesake[][]> {
+  const ids = new Set(records.map(({ sale }) => idOf(sale)));
+  const uploaded = groupBy(
+    listNumbered(files, (sale) => ids.has(idOf(sale)) && totalOf(sale) >= 0),
+    keyOf,
   );
-  if (suppliers.length === 0) return null;
-  return { date, suppliers, total: ofSale.reduce((most, { total }) => Math.max(most, total), 0) };
+  const stored = await searchClaims(
+    db,
+    networkId,
+    records.map(({ sale }) => searchFrom(sale, -MAX_DAYS_TO_REFUND)),
+  );
+  return records.map((record, index) => {
+    const { from, to } = searchFrom(record.sale, -MAX_DAYS_TO_REFUND);
+    const inUpload = (uploaded.get(keyOf(record)) ?? [])
+      .filter(({ sale }) => sale.date >= from && sale.date <= to)
+      .map(({ sale, total }): Mention => ({ date: sale.date, cancels: Number(sale.cancelled), total }));
+    return namesakesIn([...(stored[index] ?? []), ...inUpload]);
+  });
+}
+
+function namesakesIn(mentions: Mention[]): Namesake[] {
+  return [...groupBy(mentions, ({ date }) => date)]
+    .map(([date, ofDay]) => ({
+      date,
+      total: ofDay.reduce((most, { total }) => Math.max(most, total), 0),
+      isSupplied: ofDay.some(({ cancels }) => !cancels),
+      cancelledBy: distinct(
+        ofDay.filter(({ cancels }) => cancels),
+        ({ supplier }) => supplier,
+      ),
+    }))
+    .sort((a, b) => b.date.localeCompare(a.date));
+}
+
+/** A cancellation that bears its own day, and not its sale's, takes nothing out. */
+function isCancelledLate([latest, earlier, ...rest]: Namesake[]): boolean {
+  return !!latest && !latest.isSupplied && rest.length === 0 && earlier?.total === latest.total;
+}
+
+function saleOf(refund: Listed, namesakes: Namesake[]): Namesake | undefined {
+  const [sale, earlier] = isCancelledLate(namesakes) ? namesakes.slice(1) : namesakes;
+  if (!sale) return undefined;
+  // Where a till restarts its numbers, one that recurs on another day shows nothing unless the amount does too.
+  const isReused = earlier && sale.date !== refund.sale.date;
+  const fits = isReused ? -refund.total === sale.total : sale.total === 0 || -refund.total <= sale.total;
+  return fits ? sale : undefined;
 }

@@ -117,8 +117,8 @@ class Judge<Sale extends IncomingSale> {
   }
 
   cancel(verdict: Verdict<Sale>): void {
-    if (verdict.sale.externalId === null) return;
-    const known = this.known.get(verdict.identity)?.[0] ?? this.open(verdict);
+    if (verdict.sale.externalId === null && !verdict.sale.cancelsTwin) return;
+    const known = this.match(verdict) ?? this.open(verdict);
     verdict.cancelled = countedClaim(known.claims)?.stored;
     if (verdict.cancelled) {
       verdict.outcome = 'cancels';
@@ -167,7 +167,7 @@ class Judge<Sale extends IncomingSale> {
   private claim(known: KnownSale, verdict: Verdict<Sale>): void {
     const { copy, claims } = known;
     const cancels = verdict.sale.cancelled ? 1 : 0;
-    const supplier = this.isFeed ? FEED_SUPPLIER : verdict.offer.supplier;
+    const supplier = verdict.offer.supplier ?? (this.isFeed ? FEED_SUPPLIER : undefined);
     if (claims.some((claim) => claim.supplier === supplier && claim.cancels === cancels)) return;
     const turn = (claims.at(-1)?.turn ?? -1) + 1;
     const claim: Claim = { turn, cancels, total: verdict.total, supplier };

@@ -35,6 +35,7 @@ export async function storeSales<Sale extends IncomingSale>(
 
   const liveSales = claiming.map(({ sale }) => sale).filter((sale) => !sale.cancelled);
   const toFacts = await registerLabels(writing, networkId, liveSales, await admitCompanies(writing, scope, claiming));
+  await extendSuppliers(writing, networkId, claiming);
   const suppliers = batch
     ? await registerSuppliers(writing, networkId, batch.id, claiming)
     : new Map([[FEED_SOURCE, FEED_SUPPLIER]]);
@@ -95,7 +96,6 @@ async function registerSuppliers(
   batchId: string,
   verdicts: AnyVerdict[],
 ): Promise<Map<string, number>> {
-  await extendSuppliers(writing, networkId, verdicts);
   const own = verdicts.filter(({ offer }) => offer.supplier === undefined);
   const firstKey = await nextKey(writing.tx, 'sales_suppliers', networkId);
   const rows = [...groupBy(own, ({ offer }) => offer.source)].map(([source, ofSource], index) => ({
