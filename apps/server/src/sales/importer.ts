@@ -16,7 +16,7 @@ import type { Importer } from '../imports/importer';
 import { sumOf } from './exact';
 import type { FileOffer } from './linked/cancellation';
 import { linkNfceEvents } from './linked/nfce-events';
-import { cancelRefunds, findLateReversals } from './linked/refunds';
+import { cancelRefunds } from './linked/refunds';
 import { pairReversals } from './linked/reversals';
 import { distinct } from './maps';
 import { judge, loadComparison, type Outcome, type Verdict } from './store/compare';
@@ -94,8 +94,7 @@ async function withLinkedCancellations(
 ): Promise<SalesPayload & { offers: FileOffer[]; warnings: ImportProblem[] }> {
   const ofEvents = await linkNfceEvents(db, networkId, payload.files);
   const refunds = await cancelRefunds(db, networkId, payload.files);
-  const late = await findLateReversals(db, networkId, payload.files);
-  const paired = payload.files.map((file) => pairReversals(file, (sale) => refunds.isLinked(sale) || late.has(sale)));
+  const paired = await pairReversals(db, networkId, payload.files, refunds.isLinked);
   const files = paired.map(({ file }) => file);
   return {
     files,

@@ -4,12 +4,15 @@ import { Fault, shorten } from '../../files/problems';
 import { NFCE_SOURCE, type SaleInFile, type SalesFile } from '../../files/readings';
 import { sumOf } from '../exact';
 import { totalOf } from '../incoming';
-import { distinct } from '../maps';
+import { distinct, knownEntry } from '../maps';
 import { numberOf } from '../store/claims';
 import { searchClaims, type Search } from '../store/search';
 import { impliedCancellation, type FileOffer } from './cancellation';
 
 export const MAX_DAYS_TO_REFUND = 90;
+const NEAR_DAYS = 7;
+/** The latest sale, the one that a late cancellation may mean, and one to show that the number recurs. */
+const NAMESAKES_WEIGHED = 3;
 
 interface Listed {
   file: SalesFile;
@@ -55,13 +58,18 @@ export async function cancelRefunds(db: Db, networkId: string, files: SalesFile[
   ];
   if (refunds.length === 0) return { offers: [], warnings: [], isLinked: () => false };
 
-  const namesakes = await findNamesakes(db, networkId, files, refunds);
+  const namesakes = await findNamesakes(
+    db,
+    networkId,
+    files,
+    refunds.map(({ sale }) => sale),
+  );
   const links = refunds.flatMap((refund, index) => {
     const sale = saleOf(refund, namesakes[index] ?? []);
     return sale ? [{ refund, sale }] : [];
   });
   const voided = links.filter(({ sale }) => sale.cancelledBy.length > 0);
-  const bySale = groupBy(voided, ({ refund, sale }) => `${sale.date} ${keyOf(refund)}`);
+  const bySale = groupBy(voided, ({ refund, sale }) => `${sale.date} ${keyOf(refund.sale)}`);
   const linkedRefunds = new Set(links.map(({ refund }) => refund.sale));
 
   return {
@@ -75,17 +83,20 @@ export async function cancelRefunds(db: Db, networkId: string, files: SalesFile[
       if (sale.total === 0 || refunded === sale.total) return [];
       return refundWarning(refund.sale, sale.total, refunded).at(refund.file.name, refund.sale.lines[0] ?? null);
     }),
-    isLinked: (sale) => linkedRefunds.has(sale) || (sale.cancelled && bySale.has(`${sale.date} ${keyOf({ sale })}`)),
+    isLinked: (sale) => linkedRefunds.has(sale) || (sale.cancelled && bySale.has(`${sale.date} ${keyOf(sale)}`)),
   };
 }
 
-/** The reversed rows that are dated after their sale, which therefore stands for its refund to take out. */
-export async function findLateReversals(db: Db, networkId: string, files: SalesFile[]): Promise<Set<SaleInFile>> {
-  const reversed = listNumbered(files, ({ isReversal }) => isReversal === true);
-  if (reversed.length === 0 || !files.some(({ sales }) => sales.some((sale) => totalOf(sale) < 0))) return new Set();
+/** Of some reversed rows, those that are dated after their sale, which stands for its refund to take out. */
+export async function findLateReversals(
+  db: Db,
+  networkId: string,
+  files: SalesFile[],
+  reversed: SaleInFile[],
+): Promise<Set<SaleInFile>> {
   const namesakes = await findNamesakes(db, networkId, files, reversed);
   const stands = (ofNumber: Namesake[] = []): boolean => isCancelledLate(ofNumber) && !ofNumber[1]?.cancelledBy.length;
-  return new Set(reversed.filter((_, index) => stands(namesakes[index])).map(({ sale }) => sale));
+  return new Set(reversed.filter((_, index) => stands(namesakes[index])));
 }
 
 export function refundWarning({ externalId }: SaleInFile, total: Centavos, refunded: Centavos): Fault {
@@ -107,7 +118,7 @@ function idOf(sale: SaleInFile): string {
   return codeKeyOf(sale.externalId ?? '');
 }
 
-function keyOf({ sale }: Pick<Listed, 'sale'>): string {
+function keyOf(sale: SaleInFile): string {
   return `${sale.companyId} ${numberOf(sale)}`;
 }
 
@@ -138,25 +149,37 @@ async function findStoredRefunds(db: Db, networkId: string, cancellations: Liste
   );
 }
 
-/** For each record, the sales of its number in the days up to it, stored or in the upload, the latest first. */
-async function findNamesakes(db: Db, networkId: string, files: SalesFile[], records: Listed[]): Promise<Namesake[][]> {
-  const ids = new Set(records.map(({ sale }) => idOf(sale)));
+/** For each record, the latest sales of its number in the days up to it, stored or in the upload, the latest first. */
+async function findNamesakes(
+  db: Db,
+  networkId: string,
+  files: SalesFile[],
+  records: SaleInFile[],
+): Promise<Namesake[][]> {
+  if (records.length === 0) return [];
+  const ids = new Set(records.map(idOf));
   const uploaded = groupBy(
     listNumbered(files, (sale) => ids.has(idOf(sale)) && totalOf(sale) >= 0),
-    keyOf,
+    ({ sale }) => keyOf(sale),
   );
-  const stored = await searchClaims(
-    db,
-    networkId,
-    records.map(({ sale }) => searchFrom(sale, -MAX_DAYS_TO_REFUND)),
-  );
-  return records.map((record, index) => {
-    const { from, to } = searchFrom(record.sale, -MAX_DAYS_TO_REFUND);
-    const inUpload = (uploaded.get(keyOf(record)) ?? [])
-      .filter(({ sale }) => sale.date >= from && sale.date <= to)
-      .map(({ sale, total }): Mention => ({ date: sale.date, cancels: Number(sale.cancelled), total }));
-    return namesakesIn([...(stored[index] ?? []), ...inUpload]);
-  });
+  const found = new Map<SaleInFile, Namesake[]>();
+  // A number that recurs daily is settled within days, and reading all of its sales would be slow.
+  for (const days of [NEAR_DAYS, MAX_DAYS_TO_REFUND]) {
+    const open = records.filter((record) => (found.get(record)?.length ?? 0) < NAMESAKES_WEIGHED);
+    const stored = await searchClaims(
+      db,
+      networkId,
+      open.map((record) => searchFrom(record, -days)),
+    );
+    open.forEach((record, index) => {
+      const { from, to } = searchFrom(record, -days);
+      const inUpload = (uploaded.get(keyOf(record)) ?? [])
+        .filter(({ sale }) => sale.date >= from && sale.date <= to)
+        .map(({ sale, total }): Mention => ({ date: sale.date, cancels: Number(sale.cancelled), total }));
+      found.set(record, namesakesIn([...(stored[index] ?? []), ...inUpload]).slice(0, NAMESAKES_WEIGHED));
+    });
+  }
+  return records.map((record) => knownEntry(found, record));
 }
 
 function namesakesIn(mentions: Mention[]): Namesake[] {

@@ -1,8 +1,9 @@
 import { addDays, groupBy, type ImportProblem } from '@ffm/models';
+import type { Db } from '../../database/schema';
 import type { SaleInFile, SalesFile } from '../../files/readings';
 import { sumOf } from '../exact';
 import { totalOf } from '../incoming';
-import { MAX_DAYS_TO_REFUND, refundWarning } from './refunds';
+import { findLateReversals, MAX_DAYS_TO_REFUND, refundWarning } from './refunds';
 
 interface Pair {
   reversed: SaleInFile;
@@ -17,11 +18,29 @@ export interface PairedFile {
 }
 
 /**
- * A file may mark a sale as reversed and also list the money going back, with no id or one of its own. Answers the file
- * with each such pair adding up to nothing. What its id has settled is left alone.
+ * A file may mark a sale as reversed and also list the money going back, with no id or one of its own. Answers each file
+ * with such pairs adding up to nothing. What `cancelRefunds` has linked by its id is left alone.
  */
-export function pairReversals(file: SalesFile, isSettled: (sale: SaleInFile) => boolean): PairedFile {
-  const pairs = findPairs(file.sales, isSettled);
+export async function pairReversals(
+  db: Db,
+  networkId: string,
+  files: SalesFile[],
+  isLinked: (sale: SaleInFile) => boolean,
+): Promise<PairedFile[]> {
+  const found = files.map((file) => ({ file, pairs: findPairs(file.sales, isLinked) }));
+  const numbered = found.flatMap(({ pairs }) =>
+    pairs.flatMap(({ reversed }) => (reversed.externalId === null ? [] : reversed)),
+  );
+  const late = await findLateReversals(db, networkId, files, numbered);
+  return found.map(({ file, pairs }) =>
+    withPairs(
+      file,
+      pairs.filter(({ reversed }) => !late.has(reversed)),
+    ),
+  );
+}
+
+function withPairs(file: SalesFile, pairs: Pair[]): PairedFile {
   if (pairs.length === 0) return { file, warnings: [], rowsIgnored: 0 };
   // A reversed row with no id leaves the sale that an earlier file stored, so there the refund takes the sale out.
   const standing = pairs.filter(({ reversed }) => reversed.externalId === null);
@@ -41,9 +60,9 @@ export function pairReversals(file: SalesFile, isSettled: (sale: SaleInFile) => 
 }
 
 /** Refunds choose in the order of time, so that a longer export pairs the rows of a shorter one as that did. */
-function findPairs(sales: SaleInFile[], isSettled: (sale: SaleInFile) => boolean): Pair[] {
+function findPairs(sales: SaleInFile[], isLinked: (sale: SaleInFile) => boolean): Pair[] {
   if (!sales.some(({ isReversal }) => isReversal)) return [];
-  const candidates = sales.filter((sale) => (sale.cancelled ? sale.isReversal : totalOf(sale) < 0) && !isSettled(sale));
+  const candidates = sales.filter((sale) => (sale.cancelled ? sale.isReversal : totalOf(sale) < 0) && !isLinked(sale));
   return [...groupBy(candidates.sort(inTurn), likenessOf).values()].flatMap((alike) => {
     const waiting: SaleInFile[] = [];
     return alike.flatMap((sale): Pair[] => {
