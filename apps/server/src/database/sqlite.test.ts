@@ -17,3 +17,24 @@ test('when the disk fills up under writes that share a commit, exactly the ackno
   const { rows } = await sql`select id from notes order by id`.execute(engine.db);
   expect(rows).toEqual(outcomes.flatMap(({ status }, id) => (status === 'fulfilled' ? { id } : [])));
 });
+
+test('a write that throws before its first await fails alone, and its events are not announced', async () => {
+  const engine = openSqlite(':memory:', { readOnly: false });
+  onTestFinished(() => engine.close());
+  const changed = (networkId) => ({ type: 'changed', networkId, topics: [], companyIds: [] }) as any;
+
+  const outcomes = await Promise.allSettled(
+    ['first', 'refused', 'last'].map((name) =>
+      engine.write('', ({ publish }) => {
+        publish(changed(name));
+        if (name === 'refused') throw new Error(name);
+        return Promise.resolve(name);
+      }),
+    ),
+  );
+  expect(outcomes).toMatchObject([
+    { value: { result: 'first', undelivered: [changed('first')] } },
+    { reason: { message: 'refused' } },
+    { value: { result: 'last', undelivered: [changed('last')] } },
+  ]);
+});

@@ -115,7 +115,7 @@ export function openSqlite(file: string, { readOnly }: { readOnly: boolean }): E
       const publish = (event: ServerEvent): void => void undelivered.push(event);
       // There is one writer at a time, so every network is already locked.
       const lock = (): Promise<void> => Promise.resolve();
-      const result = await inGroup((tx) => work({ tx, insertMany, lock, publish }));
+      const result = await inGroup(async (tx) => work({ tx, insertMany, lock, publish }));
       return { result, undelivered };
     },
     listen: () => Promise.resolve(),
