@@ -11,6 +11,7 @@ import { addYearSheets } from './0009-sales-years';
 import { packLedgerTotals } from './0010-ledger-sheets';
 import { countInvoicesOfIssuers } from './0011-invoice-counts';
 import { orderBooksByCompany } from './0012-books-by-company';
+import { dropOpenPreviews } from './0013-drop-previews';
 
 /** Applied in the order of their names. A released one never changes. */
 export const schemaChanges: Record<string, SchemaChange> = {
@@ -26,4 +27,5 @@ export const schemaChanges: Record<string, SchemaChange> = {
   '0010-ledger-sheets': packLedgerTotals,
   '0011-invoice-counts': countInvoicesOfIssuers,
   '0012-books-by-company': orderBooksByCompany,
+  '0013-drop-previews': dropOpenPreviews,
 };
