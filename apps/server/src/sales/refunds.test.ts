@@ -49,6 +49,12 @@ describe('a refund that is apart from a cancellation counts', () => {
     expect(await totalAfter([reversed(1, 11), refund('R1', 10)])).toBe('-10.00');
   });
 
+  test("where it has a reversal's amount on another day, in a file that pairs no other", async () => {
+    const reversals = [reversed(1, 10), reversed(2, 10, { total: '21.00' }), reversed(3, 10, { total: '22.00' })];
+    const refunds = [refund(7, 12), refund(8, 12, { total: '-1.00' }), refund(9, 12, { total: '-2.00' })];
+    expect(await totalAfter([...reversals, ...refunds])).toBe('-13.00');
+  });
+
   test('where another till gave the number', async () => {
     const cancelled = sale(1, 10, { pos: 1, status: 'Cancelada' });
     expect(await totalAfter([cancelled, sale(1, 10, { pos: 2 })], [refund(1, 11, { pos: 2 })])).toBe('0.00');

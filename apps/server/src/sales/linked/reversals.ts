@@ -63,7 +63,7 @@ function withPairs(file: SalesFile, pairs: Pair[]): PairedFile {
 function findPairs(sales: SaleInFile[], isLinked: (sale: SaleInFile) => boolean): Pair[] {
   if (!sales.some(({ isReversal }) => isReversal)) return [];
   const candidates = sales.filter((sale) => (sale.cancelled ? sale.isReversal : totalOf(sale) < 0) && !isLinked(sale));
-  return [...groupBy(candidates.sort(inTurn), likenessOf).values()].flatMap((alike) => {
+  const pairs = [...groupBy(candidates.sort(inTurn), likenessOf).values()].flatMap((alike) => {
     const waiting: SaleInFile[] = [];
     return alike.flatMap((sale): Pair[] => {
       if (sale.cancelled) waiting.push(sale);
@@ -71,6 +71,10 @@ function findPairs(sales: SaleInFile[], isLinked: (sale: SaleInFile) => boolean)
       return reversed && sale.date <= addDays(reversed.date, MAX_DAYS_TO_REFUND) ? [{ reversed, refund: sale }] : [];
     });
   });
+  // Where most of both kinds are left over, the file does not list a reversal twice, and amounts meet by chance.
+  const reversals = candidates.filter(({ cancelled }) => cancelled).length;
+  const isUsual = 2 * pairs.length >= Math.min(reversals, candidates.length - reversals);
+  return pairs.filter(({ reversed, refund }) => isUsual || reversed.date === refund.date);
 }
 
 /** A day's reversed sales come before its refunds, whatever their times. */
