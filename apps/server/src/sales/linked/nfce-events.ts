@@ -50,15 +50,13 @@ async function placeEvents(db: Db, networkId: string, events: Document[]): Promi
 }
 
 async function findWaitingEvents(db: Db, networkId: string, documents: Document[]): Promise<FileOffer[]> {
-  const searches = documents
-    .map(waitingPlaceOf)
-    .map((place) => ({
-      companyId: place.companyId,
-      number: numberOf(place),
-      isRefund: false,
-      from: place.date,
-      to: place.date,
-    }));
+  const searches = documents.map(waitingPlaceOf).map((place) => ({
+    companyId: place.companyId,
+    number: numberOf(place),
+    isRefund: false,
+    from: place.date,
+    to: place.date,
+  }));
   const found = await searchClaims(db, networkId, searches);
   return documents.flatMap(({ file, sale }, index) =>
     (found[index] ?? []).flatMap(({ cancels, supplier }) => (cancels ? impliedCancellation(file, sale, supplier) : [])),
