@@ -25,6 +25,12 @@ export const test = base.extend<{ owner: Account }, { server: Awaited<ReturnType
   page: async ({ page }, use) => {
     const crashes: string[] = [];
     page.on('pageerror', (error) => crashes.push(error.message));
+    // A refused script or `eval` may be caught by its library, so the refusal itself is made an error.
+    await page.addInitScript(() =>
+      addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) => {
+        throw new Error(`The Content-Security-Policy's ${violatedDirective} refused ${blockedURI}`);
+      }),
+    );
     await use(page);
     expect(crashes).toEqual([]);
   },

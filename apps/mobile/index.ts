@@ -1,3 +1,4 @@
+import './services/core/validation';
 import 'expo-router/entry';
 // Only the web build loads it.
 import './styles/page.css';
