@@ -244,6 +244,16 @@ test('undo asks first, with what goes and what stays', async () => {
   expect(screen.queryByRole('button', { name: 'Undo import' })).toBeNull();
 });
 
+test('a batch of cancellations that found no sale is listed as such, and its undo says that nothing moves', async () => {
+  const cancelling = { ...batch, rowsOk: 0, rowsIgnored: 1, total: '0.00' };
+  backend.on(importEndpoints.list, () => ({ items: [cancelling], nextCursor: null }));
+  backend.on(importEndpoints.undoEffect, () => ({ removed: 0, kept: 0, restored: { sales: 0, total: '0.00' } }));
+  await openApp('/imports');
+  await press(/Sales · cancellations only/);
+  await press('Undo import');
+  expect(screen.getByText('No record is removed, and none counts again.')).toBeOnTheScreen();
+});
+
 test('days with two sources are flagged, and open to what each source holds', async () => {
   const sources = [
     { kind: 'feed' as const, sales: 3, total: '30.00' },

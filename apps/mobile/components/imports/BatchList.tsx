@@ -42,11 +42,11 @@ export function BatchList(start: StartCardProps): ReactElement {
 function BatchCard({ batch }: { batch: ImportBatch }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, kind, rowsOk, total, period, createdAt, createdBy } = batch;
-  const rows = t(kind === 'invoice' ? 'imports.documents' : 'imports.rows', {
-    count: rowsOk,
-    number: format.number(rowsOk),
-  });
+  const { id, kind, rowsOk, rowsIgnored, total, period, createdAt, createdBy } = batch;
+  const onlyCancels = kind === 'sales' && rowsOk === 0 && rowsIgnored > 0;
+  const rows = onlyCancels
+    ? t('imports.onlyCancellations')
+    : t(kind === 'invoice' ? 'imports.documents' : 'imports.rows', { count: rowsOk, number: format.number(rowsOk) });
   return (
     <AmountCard
       testID="batch-card"

@@ -59,11 +59,12 @@ export function useUndo({ id, kind }: ImportBatch): { undo: () => Promise<void>;
     const { removed, kept, restored } = await importService.undoEffect({ params: { id } }, { slow: true });
     const counting = (count: number): { count: number; number: string } => ({ count, number: format.number(count) });
     const lines = [
-      (removed > 0 || kept > 0 || !restored?.sales) && t(`imports.undo.removed.${kind}`, counting(removed)),
+      (removed > 0 || kept > 0) && t(`imports.undo.removed.${kind}`, counting(removed)),
       kept > 0 && t('imports.undo.kept', counting(kept)),
       restored?.sales && t('imports.undo.restored', { ...counting(restored.sales), total: restored.total }),
     ].filter(Boolean);
-    const question = { title: t('imports.undo.title'), text: lines.join(' '), confirmLabel: t('imports.undo.confirm') };
+    const text = lines.join(' ') || t('imports.undo.noChange');
+    const question = { title: t('imports.undo.title'), text, confirmLabel: t('imports.undo.confirm') };
     if ((await askToConfirm({ ...question, danger: true })) && (await withdraw.attempt())) {
       showToast(t('imports.undo.done'));
     }

@@ -30,7 +30,7 @@ export const common: typeof english = {
   company: 'Empresa',
   companies: 'Empresas',
   new: 'novo',
-  couldNotLoad: 'Não foi possível carregar — tente de novo',
+  couldNotLoad: 'Não foi possível carregar — tente\u00a0de\u00a0novo',
   nothingSaved:
     'O servidor está fora de alcance e esta consulta não está salva no aparelho. Ela carrega quando a conexão voltar.',
   demo: 'Demonstração — todos os dados são fictícios',
