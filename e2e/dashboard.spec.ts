@@ -140,3 +140,38 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
   });
 }
+
+test.describe('on a desktop, in Portuguese', () => {
+  test.use({ locale: 'pt-BR' });
+
+  for (const width of [768, 1280]) {
+    test(`${width} wide, the filter's company stays on one line beside dates with years`, async ({ page, owner }) => {
+      const long = 'Sabor Brasileiro Comércio de Alimentos Morumbi Ltda';
+      await owner.addCompany(long);
+      await owner.addCompany('Company B');
+      await page.setViewportSize({ width, height: 800 });
+      await signIn(page, owner, '/invoices');
+      await filterBar(page).getByRole('radio', { name: 'Outro' }).click();
+      await page.getByRole('radio', { name: '12 meses' }).click();
+      const heightOf = async (text: RegExp) => (await filterBar(page).getByText(text).boundingBox())!.height;
+      await expect(filterBar(page).getByText(/\d{4} – /)).toBeVisible();
+      expect(await heightOf(/Todas as empresas/)).toBeLessThan(36);
+
+      await filterBar(page)
+        .getByRole('button', { name: /^Empresas:/ })
+        .click();
+      await page.getByRole('checkbox', { name: long }).click();
+      await page.getByRole('button', { name: 'Aplicar (1)' }).click();
+      expect(await heightOf(/Morumbi/)).toBeLessThan(36);
+    });
+  }
+
+  test('the add button stands clear of the list', async ({ page, owner }) => {
+    await owner.addCompany('Company A');
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await signIn(page, owner, '/companies');
+    const card = (await page.getByRole('button', { name: /Company A/ }).boundingBox())!;
+    const add = (await page.getByRole('button', { name: 'Adicionar empresa' }).boundingBox())!;
+    expect(add.x).toBeGreaterThanOrEqual(card.x + card.width);
+  });
+});

@@ -80,6 +80,12 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_SCREEN;
 }
 
+const LARGE_TEXT = 1.2;
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_TEXT;
+}
+
 export function useScheme(): keyof typeof palettes {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
 }

@@ -56,8 +56,8 @@ async function openInvoice(changes: Partial<InvoiceDetail> = {}) {
   return app;
 }
 
-function setWindowWidth(width: number) {
-  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
+function setWindowWidth(width: number, fontScale = 1) {
+  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale } });
 }
 
 beforeEach(() => {
@@ -113,19 +113,38 @@ describe('the list', () => {
     expect(await screen.findByText('Grão & Cia')).toBeOnTheScreen();
   });
 
-  test('a list scrolled far is not read whole every 30 seconds, and opens again from its first page', async () => {
+  async function scrollFivePages(totals = () => summary) {
     backend.on(invoiceEndpoints.list, ({ query: { cursor = '0', search } }) => ({
       items: [invoiceOf({ id: cursor, issuerName: `Page ${cursor}` })],
       nextCursor: search || cursor === '4' ? null : String(Number(cursor) + 1),
-      summary: null,
+      summary: cursor === '0' ? totals() : null,
     }));
-    const requests = () => backend.requests(invoiceEndpoints.list).length;
     await openApp('/invoices');
     for (const page of [1, 2, 3, 4]) await screen.findByText(`Page ${page}`);
+    await passTime();
+  }
+
+  test('a list scrolled far has new totals within 30 seconds, and says when it could not get them', async () => {
+    let value = '9876.50';
+    await scrollFivePages(() => ({ ...summary, purchases: { ...summary.purchases, value } }));
+    value = '9999.00';
+    await passTime(31_000);
+    expect(screen.getByText('R$ 9,999.00')).toBeOnTheScreen();
+    expect(screen.getByText('Page 4')).toBeOnTheScreen();
+
+    backend.on(invoiceEndpoints.list, () => refuse('internal'));
+    await passTime(33_000);
+    expect(screen.getByText('Could not load — retry')).toBeOnTheScreen();
+  });
+
+  test('a list scrolled far is not read whole while its top is unchanged, and opens again from its first page', async () => {
+    const cursors = () => backend.requests(invoiceEndpoints.list).map(({ query }) => query.cursor);
+    await scrollFivePages();
+    const loaded = cursors().length;
     await passTime(40_000);
-    expect(requests()).toBe(5);
+    expect(cursors().slice(loaded)).toEqual([undefined]);
     await passTime(30_000);
-    expect(requests()).toBe(10);
+    expect(cursors().slice(loaded).filter(Boolean)).toEqual(['1', '2', '3', '4']);
 
     fireEvent.changeText(screen.getByLabelText('Issuer, CNPJ, no., key'), 'page');
     await passTime(400);
@@ -173,6 +192,15 @@ describe('the DANFE', () => {
     await press(keyButton);
     expect(setStringAsync).toHaveBeenCalledWith(KEY);
     expect(screen.getByText('Access key copied')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [1, 2],
+    [1.6, 11],
+  ])('at a text size of %s the key wraps between its groups, in up to %s parts', async (fontScale, parts) => {
+    setWindowWidth(360, fontScale);
+    await openInvoice();
+    expect(screen.getByText(keyButton).props.children.split(' ')).toHaveLength(parts);
   });
 
   test('leaves out empty boxes on a phone', async () => {

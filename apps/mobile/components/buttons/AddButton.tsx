@@ -18,8 +18,9 @@ export interface AddButtonProps {
 export function AddButton({ label, onPress, icon = 'add' }: AddButtonProps): ReactElement {
   const styles = useStyles();
   const bottom = useBottomInset() + space.lg;
-  // On a wide screen it stays by the list, not in the window's corner.
-  const right = Math.max(useWindowDimensions().width - contentWidth.reading, 0) / 2 + space.lg;
+  // On a wide screen it stands beside the list, where it covers no amount, and not in the window's corner.
+  const margin = (useWindowDimensions().width - contentWidth.reading) / 2;
+  const right = Math.max(margin - ADD_BUTTON_SIZE, space.lg);
   return (
     <Tappable
       aria-label={label}

@@ -11,12 +11,13 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useCompanyChoices } from '@/hooks/core/useCompanies';
 import { useFilter } from '@/hooks/core/useFilter';
 import { useFormat } from '@/hooks/core/useFormat';
-import { space, themedStyles, useIsWide, type ContentWidth } from '@/styles/theme';
+import { space, themedStyles, useHasLargeText, useIsWide, type ContentWidth } from '@/styles/theme';
 import { shortenName } from '@/utils/names';
 import { presets } from '@/utils/periods';
 import { RangeSheet } from './RangeSheet';
 
 const LONGEST_SHORT_DATES = 15;
+const LONGEST_BESIDE_PERIODS = 42;
 
 interface Props {
   width?: ContentWidth;
@@ -34,15 +35,20 @@ export function FilterBar({ width = 'reading', companyId }: Props): ReactElement
   // Someone who sees one company reads its name, not "All companies".
   const companies = summarize(choices.length === 1 ? choices.map(({ value }) => value) : filter.companyIds);
   const dates = useFormat().range(filter.range);
+  const isLarge = useHasLargeText();
+  const isRoomy = wide && width === 'wide';
+  const fit = (name: string): string => (isRoomy ? name : shortenName(name));
+  const named = fit(companyId ? (nameOf(companyId) ?? '') : companies);
+  // Where the company and the dates would be squeezed beside the periods, they take a row of their own.
+  const oneRow = isRoomy || (wide && !isLarge && named.length + dates.length <= LONGEST_BESIDE_PERIODS);
   // Dates with their years take a line of their own. A company's long name wraps beside short ones.
   const wraps = !wide && dates.length > LONGEST_SHORT_DATES;
-  const fit = (name: string): string => (wide && width === 'wide' ? name : shortenName(name));
   const close = (): void => setOpen(null);
 
   return (
     <View testID="filter-bar" style={styles.panel}>
-      <View style={[styles.rows, centred(width), wide && styles.oneRow]}>
-        <Row role="radiogroup" aria-label={t('filter.period')} gap="xs" wrap style={wide && styles.widePresets}>
+      <View style={[styles.rows, centred(width), oneRow && styles.oneRow]}>
+        <Row role="radiogroup" aria-label={t('filter.period')} gap="xs" wrap style={oneRow && styles.widePresets}>
           {[...presets, 'custom' as const].map((preset) => (
             <Chip
               key={preset}
@@ -57,12 +63,12 @@ export function FilterBar({ width = 'reading', companyId }: Props): ReactElement
           gap="none"
           justify="space-between"
           wrap={wraps}
-          grow={wide}
-          style={[styles.choices, !wide && styles.tucked]}
+          grow={oneRow}
+          style={[styles.choices, !oneRow && styles.tucked]}
         >
           {companyId ? (
             <AppText variant="small" strong inBar style={[styles.shrink, styles.chosen]}>
-              {fit(nameOf(companyId) ?? '')}
+              {named}
             </AppText>
           ) : (
             <Tappable
@@ -73,7 +79,7 @@ export function FilterBar({ width = 'reading', companyId }: Props): ReactElement
               <Row gap="xs">
                 <Icon name={filter.companyIds.length > 0 ? 'funnel' : 'business-outline'} size={16} />
                 <AppText variant="small" color="primary" strong inBar style={[styles.shrink, styles.chosen]}>
-                  {fit(companies)}
+                  {named}
                 </AppText>
                 <Icon name="chevron-down" size={16} />
               </Row>
@@ -114,8 +120,8 @@ export function FilterBar({ width = 'reading', companyId }: Props): ReactElement
 const useStyles = themedStyles((palette) => ({
   panel: { backgroundColor: palette.tint },
   rows: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  oneRow: { flexDirection: 'row', gap: space.xxl, paddingBottom: space.xs },
-  widePresets: { width: 400 },
+  oneRow: { flexDirection: 'row', gap: space.lg, paddingBottom: space.xs },
+  widePresets: { minWidth: 328 },
   choices: { columnGap: space.md },
   chosen: { paddingVertical: space.xs },
   tucked: { marginTop: -space.xs },

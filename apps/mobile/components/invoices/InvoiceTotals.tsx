@@ -9,7 +9,7 @@ import { Pile, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useFormat } from '@/hooks/core/useFormat';
-import { space } from '@/styles/theme';
+import { space, useHasLargeText } from '@/styles/theme';
 
 const TAX_NAMES: Record<InvoiceTax, string> = {
   icms: 'ICMS',
@@ -27,6 +27,7 @@ export function InvoiceTotals({ summary }: { summary: InvoiceSummary }): ReactEl
   const { t } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
+  const isLarge = useHasLargeText();
   const { purchases, uncounted } = summary;
   const counted = (count: number): { count: number; number: string } => ({ count, number: format.number(count) });
   const charged = INVOICE_TAXES.filter((tax) => toCentavos(purchases.taxes[tax]) !== 0);
@@ -40,7 +41,7 @@ export function InvoiceTotals({ summary }: { summary: InvoiceSummary }): ReactEl
         value={format.money(purchases.value)}
       />
       {charged.length > 0 && (
-        <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.taxes}>
+        <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={!isLarge && styles.taxes}>
           <Row wrap justify="space-between">
             <Row gap="xs">
               <AppText variant="small" color="primary">

@@ -9,6 +9,7 @@ import { Pile, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Tappable } from '@/components/ui/Tappable';
+import { useHasLargeText } from '@/styles/theme';
 import { signedName } from './signedName';
 
 interface Props {
@@ -19,13 +20,14 @@ interface Props {
 export function CategoryCard({ accounts, editable }: Props): ReactElement {
   const { t } = useTranslation();
   const [{ level1, level2 }] = accounts;
+  const isLarge = useHasLargeText();
   const Line = editable ? Tappable : View;
   return (
     <RecordCard
       title={level2}
       aside={<StatusPill label={t(`ledger.groups.${level1}`)} tone={level1 === 'revenue' ? 'success' : 'info'} />}
     >
-      <Pile gap={editable ? 'none' : 'sm'}>
+      <Pile gap={editable && !isLarge ? 'none' : 'sm'}>
         {accounts.map((account) => (
           <Line key={account.id} {...(editable && { onPress: () => router.push(`/accounts/${account.id}`) })}>
             <Row>

@@ -8,7 +8,7 @@ import { Pile, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { showToast } from '@/stores/overlays';
-import { barcodeColors, space, themedStyles } from '@/styles/theme';
+import { barcodeColors, space, themedStyles, useHasLargeText } from '@/styles/theme';
 import { Bars } from './Bars';
 import { LargeBarcode } from './LargeBarcode';
 import { useSheetStyles } from './sheetStyles';
@@ -75,8 +75,9 @@ function AccessKey({ header: { accessKey, keyGroups }, onPaper }: Props): ReactE
   const [sheet, styles] = [useSheetStyles(), useStyles()];
   const [enlarged, setEnlarged] = useState(false);
   const barcode = useMemo(() => encodeAccessKey(accessKey), [accessKey]);
-  // Two halves that do not break inside, so that the key wraps only in its middle.
-  const grouped = [keyGroups.slice(0, 6), keyGroups.slice(6)].map((half) => half.join('\u00a0')).join(' ');
+  // Two halves that do not break inside, so that the key wraps only in its middle. A large half fits no line.
+  const joint = useHasLargeText() ? ' ' : '\u00a0';
+  const grouped = [keyGroups.slice(0, 6), keyGroups.slice(6)].map((half) => half.join(joint)).join(' ');
 
   async function copy(): Promise<void> {
     const copied = await setStringAsync(accessKey).catch(() => false);
