@@ -121,8 +121,10 @@ test('an expired session returns to Sign-in and keeps the filters', async ({ pag
   await expect(page.getByRole('radio', { name: '7 days' })).toBeChecked();
   expect(await page.evaluate(() => document.cookie + JSON.stringify(localStorage))).not.toMatch(/refresh|accessToken/i);
 
+  // An open app would hear of it through its socket, and might be signed out before it is launched again.
+  await page.goto('/api/health');
   await owner.api('POST', '/me/password', { currentPassword: PASSWORD, newPassword: 'another long phrase' });
-  await page.reload();
+  await page.goto('/');
   await expect(shown(page, 'Your session has ended. Sign in again.')).toBeVisible();
   await typeCredentials(page, owner.email, 'another long phrase');
   await expect(page.getByRole('radio', { name: '7 days' })).toBeChecked();
