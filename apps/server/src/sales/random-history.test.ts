@@ -210,8 +210,11 @@ test('after any history of imports, overlaps, feed posts, cancellations and undo
       if (action.kind === 'file') batches.push(...(await importFile(admin, model, action)));
       if (action.kind === 'undo' && batches.length > 0) {
         const [batch] = batches.splice(action.pick % batches.length, 1);
+        const { removed, restored } = await admin.get(`/imports/${batch}/undo`);
+        const before = model.counted();
         await admin.post(`/imports/${batch}/undo`);
         model.undo(batch);
+        expect(model.counted()).toHaveLength(before.length - removed + restored.sales);
       }
       if (action.kind === 'feed') {
         const sales = action.sales.map((sale) => ({ ...sale, id: sale.id ?? 3, hour: sale.hour ?? 8 }));

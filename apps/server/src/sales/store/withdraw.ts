@@ -1,5 +1,6 @@
 import { toMoney, type UndoEffect } from '@ffm/models';
-import type { Db } from '../../database/schema';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../../database/schema';
 import type { CompanyScope } from '../../http/scope';
 import type { Writing } from '../../workers/tasks';
 import { sumOf } from '../exact';
@@ -34,14 +35,19 @@ async function loadSupply(
   return { suppliers: rows.map(({ key }) => key), days: days.map((row) => new SalesDay(row)) };
 }
 
-async function withdrawalsOn(db: Db, networkId: string, day: SalesDay, suppliers: number[]): Promise<Withdrawal[]> {
-  const supplied = db
-    .selectFrom('sales')
-    .select('identity')
-    .where('network_id', '=', networkId)
-    .where(onDay(day.key))
-    .where('supplier', 'in', suppliers);
-  const stored = await loadClaims(db, networkId, (where) => where('sales.identity', 'in', supplied));
+type Identities = SelectQueryBuilder<Tables, 'sales', { identity: string }>;
+
+function identitiesOn(db: Db, networkId: string, day: SalesDay): Identities {
+  return db.selectFrom('sales').select('identity').where('network_id', '=', networkId).where(onDay(day.key));
+}
+
+async function withdrawalsOf(
+  db: Db,
+  networkId: string,
+  identities: Identities,
+  suppliers: number[],
+): Promise<Withdrawal[]> {
+  const stored = await loadClaims(db, networkId, (where) => where('sales.identity', 'in', identities));
   return bySale(stored).flatMap((claims) => {
     const others = claims.filter((claim) => !suppliers.includes(claim.supplier));
     const own = claims.length - others.length;
@@ -50,11 +56,22 @@ async function withdrawalsOn(db: Db, networkId: string, day: SalesDay, suppliers
 }
 
 export async function withdrawalEffect(db: Db, scope: CompanyScope, batchId: string): Promise<UndoEffect> {
+  const { networkId } = scope;
   const { suppliers, days } = await loadSupply(db, scope, batchId);
   const effect = { removed: 0, kept: 0 };
   const restored: StoredClaim[] = [];
   for (const day of days) {
-    for (const { before, after } of await withdrawalsOn(db, scope.networkId, day, suppliers)) {
+    const ofDay = identitiesOn(db, networkId, day);
+    const { supplied } = await ofDay
+      .clearSelect()
+      .select(({ fn }) => fn.countAll<number>().as('supplied'))
+      .where('supplier', 'in', suppliers)
+      .executeTakeFirstOrThrow();
+    // A sale with one claim simply goes, so only the others are read.
+    const contested = ofDay.where((is) => is.or([is('turn', '>', 0), is('cancels', '=', 1)]));
+    const withdrawals = await withdrawalsOf(db, networkId, contested, suppliers);
+    effect.removed += supplied - sumOf(withdrawals, ({ claims }) => claims);
+    for (const { before, after } of withdrawals) {
       if (before) effect[after ? 'kept' : 'removed']++;
       else if (after) restored.push(after);
     }
@@ -68,7 +85,8 @@ export async function withdrawBatch(writing: Writing, scope: CompanyScope, batch
   const { networkId } = scope;
   const { suppliers, days } = await loadSupply(tx, scope, batchId);
   for (const day of days) {
-    for (const { before, after, claims } of await withdrawalsOn(tx, networkId, day, suppliers)) {
+    const supplied = identitiesOn(tx, networkId, day).where('supplier', 'in', suppliers);
+    for (const { before, after, claims } of await withdrawalsOf(tx, networkId, supplied, suppliers)) {
       day.claims -= claims;
       if (before === after) continue;
       if (before) day.count(before.source, factsOf(before), -1);
