@@ -46,7 +46,10 @@ export function openPostgres(connectionString: string, { readOnly }: { readOnly:
     dialect: new ListDialect({
       pool,
       async onCreateConnection(created) {
-        if (readOnly) await created.executeQuery(CompiledQuery.raw('set default_transaction_read_only = on'));
+        if (!readOnly) return;
+        await created.executeQuery(CompiledQuery.raw('set default_transaction_read_only = on'));
+        // Rollups stay in memory. At the default cost, made for spinning disks, the planner scans them whole.
+        await created.executeQuery(CompiledQuery.raw('set random_page_cost = 1.1'));
       },
     }),
   });
