@@ -109,6 +109,10 @@ const uploads: [limit: string, kind: string, tries: [make: () => TestFile | Test
   ['20,000 rows', 'sales', [
     [() => csvOf(salesRows(20_001)), 'too_many_rows'],
     [() => sheetOf(salesRows(20_001)), 'too_many_rows'],
+    [() => text('1\r'.repeat(49 * MB)), 'too_many_rows'],
+    [() => text('1\r\n'.repeat(33 * MB)), 'too_many_rows'],
+    [() => text('\n'.repeat(99 * MB)), 'file_empty'],
+    [() => text('\r'.repeat(99 * MB) + 'x'.repeat(65_537)), 'file_not_a_table'],
     [() => workbookOf('<row r="1048576"><c r="IV1048576"><v>1</v></c></row>'), 'too_many_rows'],
   ]],
   ['200,000 rows in an upload', 'sales', [
@@ -119,6 +123,7 @@ const uploads: [limit: string, kind: string, tries: [make: () => TestFile | Test
   ['256 columns', 'sales', [
     [() => csvOf(salesRows(1, { columns: 257, filler: 'x' })), 'file_too_wide'],
     [() => csvOf(salesRows(8000, { columns: 5000, filler: 'x' })), 'file_too_wide'],
+    [() => text(`date;cnpj;total\n"${`x${';'.repeat(65_000)}x\n`.repeat(1500)}"`), 'file_too_wide'],
     [() => sheetOf(salesRows(1, { columns: 257, filler: 'x' })), 'file_too_wide'],
     [() => workbookOf('<row r="50000"><c r="XFD50000"><v>1</v></c></row>'), 'file_too_wide'],
   ]],
@@ -129,6 +134,7 @@ const uploads: [limit: string, kind: string, tries: [make: () => TestFile | Test
   ]],
   ['the size of a workbook', 'sales', [
     [() => sheetOf(wide('1')), 20_000],
+    [() => sheetOf(salesRows(20_000, { columns: 6, filler: `<![CDATA[${'<b>text</b> and more '.repeat(20)}]]>` })), 20_000],
     [() => workbookOf(' '.repeat(200 * MB)), 'unpacked_too_large'],
   ]],
   ['the places of cells in a workbook', 'sales', [
@@ -140,6 +146,8 @@ const uploads: [limit: string, kind: string, tries: [make: () => TestFile | Test
   ['the strings and nesting of a workbook', 'sales', [
     [() => workbookOf('', '<si/>'.repeat(39 * MB)), 'too_many_rows'],
     [() => workbookOf(nested(28 * MB)), 'file_damaged_spreadsheet'],
+    [() => workbookOf(' t="e"'.repeat(33 * MB)), 'file_damaged_spreadsheet'],
+    [() => workbookOf(`<![CDATA[${'&'.repeat(1000)}]]>`.repeat(190_000)), 'file_damaged_spreadsheet'],
   ]],
 ];
 

@@ -33,16 +33,24 @@ function isBinary(text: string): boolean {
   return (text.slice(0, 1000).match(/[^\P{Cc}\t\r\n]/gu)?.length ?? 0) > 20;
 }
 
+/** A line ends in LF, CR LF, CR CR LF or a lone CR. */
+function endsLine(text: string, at: number): boolean {
+  if (text[at] !== '\r') return text[at] === '\n';
+  return text[at + 1] !== '\n' && !text.startsWith('\r\n', at + 1);
+}
+
+/** Walks the text, since replacing or splitting it whole would take memory for each of millions of line ends. */
 function filledLines(text: string): TextLine[] {
-  const unified = text.includes('\r') ? text.replace(/\r\r\n|\r\n?/g, '\n') : text;
   const lines: TextLine[] = [];
-  for (let start = 0, line = 1; start < unified.length; line++) {
-    const lineBreak = unified.indexOf('\n', start);
-    const end = lineBreak < 0 ? unified.length : lineBreak;
-    const content = unified.slice(start, end);
-    if (/[^\s;,|]/.test(content)) lines.push({ line, text: content });
-    if (lines.length > MAX_GRID_LINES) throw new ApiError('too_many_rows');
-    start = end + 1;
+  let [at, start, line] = [0, 0, 1];
+  for (const { index, 0: content } of text.matchAll(/[^\s;,|][^\r\n]*/g)) {
+    for (; at < index; at++) {
+      if (!endsLine(text, at)) continue;
+      line++;
+      start = at + 1;
+    }
+    at += content.length;
+    if (lines.push({ line, text: text.slice(start, at) }) > MAX_GRID_LINES) throw new ApiError('too_many_rows');
   }
   return lines;
 }
@@ -80,7 +88,8 @@ function splitQuoted(lines: TextLine[], separator: string): GridRow[] | null {
   let index = 0;
   for (const record of records) {
     const spanning = record.filter((cell) => cell.includes('\n'));
-    if (spanning.some((cell) => cell.split(separator).length >= Math.max(record.length, 3))) return null;
+    const rowWidth = Math.max(record.length, 3);
+    if (spanning.some((cell) => cell.split(separator, rowWidth).length === rowWidth)) return null;
     rows.push({ line: lines[index]?.line ?? 0, cells: record.map(tidyCell) });
     index += spanning.join('').split('\n').length;
   }

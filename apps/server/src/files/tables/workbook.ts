@@ -9,6 +9,8 @@ const UNREAD_PARTS =
   /^(customXml|docProps)\/|^xl\/(calcChain|charts|comments|drawings|externalLinks|pivot|theme|worksheets\/_rels)/;
 /** Many cells can share one text, so no more than this of it is looked at. */
 const MAX_TEXT_LENGTH = 1000;
+/** Several times the longest text that a cell can hold. */
+const PIECE_BYTES = 1024 * 1024;
 
 /** A grid for each sheet that holds anything. */
 export async function readWorkbook(name: string, entries: ZipEntry[]): Promise<Grid[] | Fault> {
@@ -20,7 +22,8 @@ export async function readWorkbook(name: string, entries: ZipEntry[]): Promise<G
     const bytes = await entry.unpack();
     if (bytes instanceof Fault) return new Fault('file_damaged_spreadsheet');
     // Measured as the library will see it.
-    const part = Buffer.from(respell(bytes.toString('latin1')), 'latin1');
+    const part = respellInPieces(bytes);
+    if (!part) return new Fault('file_damaged_spreadsheet');
     const fault = extent.add(part);
     if (fault) return fault;
     parts[entry.path] = part;
@@ -38,6 +41,28 @@ export async function readWorkbook(name: string, entries: ZipEntry[]): Promise<G
       .map((row, index) => ({ line: index + 1, cells: row.map(toCell) }))
       .filter(({ cells }) => cells.some((cell) => cell !== '')),
   }));
+}
+
+/** The XML before its last tag, or before a CDATA section that is still open there. */
+function upToLastTag(xml: string): string {
+  const whole = xml.slice(0, Math.max(0, xml.lastIndexOf('<')));
+  const section = whole.lastIndexOf('<![CDATA[');
+  return section < 0 || whole.includes(']]>', section) ? whole : whole.slice(0, section);
+}
+
+/** Replacing in a whole part would take memory for each of millions of matches. Null for what no program writes. */
+function respellInPieces(bytes: Buffer): Buffer | null {
+  const pieces: Buffer[] = [];
+  for (let at = 0, size = 0; at < bytes.length;) {
+    const next = bytes.toString('latin1', at, at + PIECE_BYTES);
+    const xml = at + next.length < bytes.length ? upToLastTag(next) : next;
+    const piece = Buffer.from(respell(xml), 'latin1');
+    at += xml.length;
+    size += piece.length;
+    if (xml === '' || size > 1.5 * at + PIECE_BYTES) return null;
+    pieces.push(piece);
+  }
+  return Buffer.concat(pieces);
 }
 
 /**
