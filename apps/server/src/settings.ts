@@ -25,6 +25,7 @@ const environmentSchema = z.object({
   PUSH_RELAY_AUTHORIZATION: z.string().optional(),
   PUSH_RELAY_IOS_TOPIC: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(10).default(3000),
+  MAX_SOCKETS: z.coerce.number().int().min(1).default(10_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -50,6 +51,7 @@ export interface Settings {
   mail?: { smtpUrl: string; from: string };
   pushRelay?: RelaySettings;
   requestsPerMinute: number;
+  maxSockets: number;
   logLevel: string;
   /** Set by the demo command alone. */
   isDemo: boolean;
@@ -103,6 +105,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
       ? { url: env.PUSH_RELAY_URL, authorization: env.PUSH_RELAY_AUTHORIZATION, iosTopic: env.PUSH_RELAY_IOS_TOPIC }
       : undefined,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    maxSockets: env.MAX_SOCKETS,
     logLevel: env.LOG_LEVEL,
     isDemo: false,
   };

@@ -1,5 +1,5 @@
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { errorBodySchema, importEndpoints, type Access, type Endpoint } from '@ffm/models';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import type { Engine } from '../database/engine';
@@ -50,7 +50,7 @@ function schemaOf({ path, summary, access, params, query, body, response }: Endp
 function allowanceOf({ caller, ip }: FastifyRequest): { key: string; share: number } {
   if (caller?.session) return { key: `user ${caller.session.userId}`, share: 1 };
   if (caller?.scope && 'keyId' in caller.scope) return { key: `feed ${caller.scope.keyId}`, share: 20 };
-  return { key: `address ${ip}`, share: 0.2 };
+  return { key: `address ${normalizeIP(ip)}`, share: 0.2 };
 }
 
 function send(reply: FastifyReply, answer: unknown): FastifyReply {
@@ -73,17 +73,24 @@ export async function serveRoutes(
   api.addHook('onRoute', ({ config, url }) => {
     if (!config?.access) throw new Error(`${url} declares no access`);
   });
-  // Before the body is read, so that a stranger's upload is refused at once.
-  api.addHook('onRequest', async (request, reply) => {
-    void reply.header('cache-control', 'no-store');
-    request.caller = await identifyCaller(services.db, request.routeOptions.config.access ?? 'administer', request);
-  });
   await api.register(rateLimit, {
     hook: 'preParsing',
     timeWindow: 60_000,
     keyGenerator: (request) => allowanceOf(request).key,
     max: (request) => Math.ceil(allowanceOf(request).share * services.settings.requestsPerMinute),
     errorResponseBuilder: () => new ApiError('too_many_requests'),
+  });
+  // Counted apart, so that a till with a revoked key does not keep its neighbours from signing in.
+  const countRefusal = api.rateLimit({ keyGenerator: ({ ip }) => normalizeIP(ip) });
+  // Before the body is read, so that a stranger's upload is refused at once.
+  api.addHook('onRequest', async (request, reply) => {
+    void reply.header('cache-control', 'no-store');
+    try {
+      request.caller = await identifyCaller(services.db, request.routeOptions.config.access ?? 'administer', request);
+    } catch (error) {
+      if (error instanceof ApiError) await countRefusal.call(api, request, reply);
+      throw error;
+    }
   });
   await api.register(compress, COMPRESSION);
 

@@ -1,6 +1,11 @@
-import { addDays, MAX_PAGE_SIZE, MAX_RANGE_DAYS } from '@ffm/models';
-import { expect, onTestFinished, test } from 'vitest';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { Socket } from 'node:net';
+import { addDays, MAX_PAGE_SIZE, MAX_RANGE_DAYS, MAX_UPLOAD_BYTES } from '@ffm/models';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { eventually } from '../../test/alerts';
 import { ALWAYS, createNetwork, TestClient } from '../../test/client';
+import { invoiceFile } from '../../test/invoices';
 import { TestServer, useTestServer } from '../../test/server';
 import { routes } from '../routes';
 
@@ -29,6 +34,41 @@ test('a caller past the rate is refused, and others are not', async () => {
   expect(await countUntilRefused(admin, '/companies')).toBe(36);
   expect(await countUntilRefused(new TestClient(limited.url), '/auth/options')).toBe(6);
   expect(await countUntilRefused(member, '/companies')).toBe(39);
+});
+
+test('an address past its rate of refused tokens is told to wait, and its valid callers are not', async () => {
+  const limited = await new TestServer({ REQUESTS_PER_MINUTE: '40' }).start();
+  onTestFinished(() => limited.remove());
+  const { admin } = await createNetwork(limited.url);
+  const refusals = [];
+  for (let count = 0; count < 9; count++) {
+    refusals.push(await new TestClient(limited.url, `guess-${count}`).refusal('GET', '/companies'));
+  }
+  expect(refusals).toEqual([...Array(8).fill('unauthorized'), 'too_many_requests']);
+  expect(await admin.refusal('GET', '/companies')).toBeUndefined();
+  expect(await new TestClient(limited.url).refusal('GET', '/auth/options')).toBeUndefined();
+});
+
+test('an upload that falls silent is hung up on, which frees its room', async () => {
+  const { admin } = await createNetwork(server.url);
+  // Sockets keep their own timers, which fake ones do not reach, so the minute is shortened where it is set.
+  const { setTimeout } = Socket.prototype;
+  const shortened = vi.spyOn(Socket.prototype, 'setTimeout').mockImplementation(function (this: Socket, ms, listener) {
+    return setTimeout.call(this, ms === 60_000 ? 50 : ms, listener);
+  });
+  onTestFinished(() => shortened.mockRestore());
+  const silent = request(`${server.url}/api/imports/preview`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${admin.token}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+      'content-length': MAX_UPLOAD_BYTES,
+    },
+  });
+  silent.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="rows.csv"\r\n\r\ndate');
+  expect(await once(silent, 'error')).toMatchObject([{ code: 'ECONNRESET' }]);
+  shortened.mockRestore();
+  await eventually(async () => expect((await admin.upload('invoice', invoiceFile(1))).status).toBe(200));
 });
 
 test('a JSON body over 256 KB is refused', async () => {

@@ -161,6 +161,18 @@ describe('limits', () => {
     await eventually(async () => expect((await Listener.of(admin)).messages[0]).toMatchObject({ type: 'ready' }));
   });
 
+  test('on a full server a socket that has not signed in gives way, and then new ones are refused', async () => {
+    const own = await new TestServer({ MAX_SOCKETS: '2' }).start();
+    onTestFinished(() => own.remove());
+    const { admin } = await createNetwork(own.url);
+    const silent = await Listener.opened(own.url);
+    const [first, second] = [await Listener.of(admin), await Listener.of(admin)];
+    expect([first.messages[0].type, second.messages[0].type, await silent.closed]).toEqual(['ready', 'ready', 4408]);
+    expect(await (await Listener.opened(own.url)).closed).toBe(4429);
+    first.socket.close();
+    await eventually(async () => expect((await Listener.of(admin)).messages[0]).toMatchObject({ type: 'ready' }));
+  });
+
   test('a reader that falls a heartbeat behind is dropped, and shutdown closes the rest', async () => {
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
     const own = await new TestServer().start();

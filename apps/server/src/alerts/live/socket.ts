@@ -11,6 +11,7 @@ import type { Services } from '../../services';
 import { newestPosition } from '../inbox-queries';
 import { Connection } from './connection';
 import { LiveHub } from './hub';
+import { SocketPlaces } from './places';
 
 const MAX_MESSAGE_BYTES = 2048;
 const AUTH_TIMEOUT_MS = 5000;
@@ -67,11 +68,13 @@ async function signIn(socket: WebSocket, auth: LiveAuth, hub: LiveHub, db: Db): 
 
 export function serveLiveSocket(api: FastifyInstance, services: Services): void {
   const hub = new LiveHub(services);
+  const places = new SocketPlaces(services.settings.maxSockets);
   services.events.on('event', (event) => hub.hear(event));
   const heartbeat = setInterval(() => hub.beat(), HEARTBEAT_MS).unref();
   api.addHook('onClose', async () => clearInterval(heartbeat));
 
   api.get(LIVE_PATH, { websocket: true, config: { access: 'public' } }, (socket) => {
+    if (!places.admit(socket)) return socket.close(liveCloseCodes.tooManySockets);
     const timeout = setTimeout(() => socket.close(liveCloseCodes.authTimeout), AUTH_TIMEOUT_MS);
     socket.once('close', () => clearTimeout(timeout));
     // Pongs do not pile up for a client that sends pings and reads nothing.
