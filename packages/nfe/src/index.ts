@@ -3,4 +3,4 @@ export { statusOfProtocol } from './protocol-codes';
 export { readNfeFile, type NfeFile, type ReadDocument } from './read';
 export { refusalOf, type NfeRefusal, type RefusalCode } from './refusal';
 export { warningsOf } from './warnings';
-export { MAX_XML_BYTES } from './xml';
+export { encodingOfXml, MAX_XML_BYTES } from './xml';

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import isUtf8 from 'isutf8';
 import { SaxesParser } from 'saxes';
 import { Refused } from './refusal';
@@ -21,9 +21,13 @@ export interface XmlNode {
 }
 
 /** The declared encoding is not consulted: issuers often declare one and write another. */
+export function encodingOfXml(bytes: Uint8Array): string {
+  return getBOMEncoding(bytes) ?? (isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+}
+
 export function decodeXml(bytes: Uint8Array): string {
   if (bytes.length > MAX_XML_BYTES) throw new Refused('nfe_too_large');
-  const source = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').trim();
+  const source = legacyHookDecode(bytes, encodingOfXml(bytes)).trim();
   if (source === '') throw new Refused('nfe_empty');
   if (source.startsWith('%PDF')) throw new Refused('nfe_is_pdf');
   if (!source.startsWith('<')) throw new Refused('nfe_not_xml');

@@ -1,5 +1,5 @@
 import { fractionOf, type InvoiceDetail, type LastPrice, type NfeDocument, type TimelineEntry } from '@ffm/models';
-import { statusOfProtocol, warningsOf } from '@ffm/nfe';
+import { encodingOfXml, statusOfProtocol, warningsOf } from '@ffm/nfe';
 import type { Db } from '../database/schema';
 import { orNotFound } from '../http/api-error';
 import { Download } from '../http/route';
@@ -112,5 +112,6 @@ export async function readInvoice(db: Db, scope: CompanyScope, id: string): Prom
 
 export async function downloadInvoice(db: Db, scope: CompanyScope, id: string): Promise<Download> {
   const { batch_id, access_key } = await findInvoice(db, scope, id);
-  return new Download(`${access_key}.xml`, 'application/xml', unpackXml(await findPackedXml(db, batch_id, access_key)));
+  const xml = unpackXml(await findPackedXml(db, batch_id, access_key));
+  return new Download(`${access_key}.xml`, `application/xml; charset=${encodingOfXml(xml)}`, xml);
 }

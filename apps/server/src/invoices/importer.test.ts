@@ -290,3 +290,14 @@ describe('scope', () => {
     }
   });
 });
+
+test.each([
+  ['utf8', 'utf-8'],
+  ['latin1', 'windows-1252'],
+] as const)('an XML written in %s is served unchanged, and named as %s', async (encoding, charset) => {
+  const { admin } = await createNetwork(server.url);
+  const bytes = Buffer.from(String(invoiceFile(1).bytes).replace('</xNome>', ' São João</xNome>'), encoding);
+  await admin.importFiles('invoice', { name: '1.xml', bytes });
+  const answer = await admin.send('GET', `/invoices/${(await openInvoice(admin, 1)).id}/xml`);
+  expect([answer.headers.get('content-type'), answer.bytes]).toEqual([`application/xml; charset=${charset}`, bytes]);
+});
