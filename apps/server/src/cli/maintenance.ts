@@ -1,6 +1,7 @@
 import { existsSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { writeBackup } from '../database/backup';
+import { isBareDatabase } from '../database/checksum';
 import type { Engine } from '../database/engine';
 import { findDamage } from '../database/integrity';
 import { schemaChanges } from '../database/migrations';
@@ -58,6 +59,7 @@ export async function restore(settings: Settings, file: string): Promise<void> {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new OperatorError(`${resolve(file)} is not a file.`);
   await restoreBackup(resolve(file), settings, findFaults);
   console.log(`Verified and restored ${resolve(file)}`);
+  if (isBareDatabase(file)) console.log('It has no checksum, so only its structure and its rollups were checked.');
 }
 
 export async function move(settings: Settings): Promise<void> {

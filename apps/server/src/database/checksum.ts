@@ -17,12 +17,19 @@ export async function appendChecksum(file: string): Promise<void> {
   appendFileSync(file, await trailerFor(file));
 }
 
+const SQLITE_PAGE_BYTES = 4096;
+
+/** A database with no checksum is a whole number of pages. One with a checksum never is. */
+export function isBareDatabase(file: string): boolean {
+  return statSync(file).size % SQLITE_PAGE_BYTES === 0;
+}
+
 /** Takes the checksum off a file, and throws unless the rest matches it. */
 export async function consumeChecksum(file: string): Promise<void> {
   const start = Math.max(0, statSync(file).size - TRAILER_BYTES);
   const trailer = await text(createReadStream(file, { start }));
   truncateSync(file, start);
   if (trailer !== (await trailerFor(file))) {
-    throw new Error('its checksum does not match, so it is cut off, changed, or not from "ffm backup"');
+    throw new Error('its checksum does not match, so it is cut off, changed, or not a database');
   }
 }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { OperatorError } from '../settings';
 import { removeSqliteFile, writeWhole } from './backup';
-import { consumeChecksum } from './checksum';
+import { consumeChecksum, isBareDatabase } from './checksum';
 import { claimDatabase } from './claim';
 import { copyTables, planTables } from './copy';
 import type { Engine } from './engine';
@@ -44,10 +44,15 @@ async function upgradeAndCheck(backup: Engine, findFaults: FindFaults): Promise<
 /** Works on a copy, so that the backup itself is never changed. */
 async function stageBackup(backupFile: string, staged: string, findFaults: FindFaults): Promise<void> {
   await writeWhole(staged, async (draft) => {
-    copyFileSync(backupFile, draft);
-    chmodSync(draft, 0o600);
+    const isBare = isBareDatabase(backupFile);
+    // The newest writes of a server that was killed are still in its log.
+    const suffixes = isBare && existsSync(`${backupFile}-wal`) ? ['', '-wal'] : [''];
+    for (const suffix of suffixes) {
+      copyFileSync(backupFile + suffix, draft + suffix);
+      chmodSync(draft + suffix, 0o600);
+    }
     try {
-      await consumeChecksum(draft);
+      if (!isBare) await consumeChecksum(draft);
       await withEngine(openSqlite(draft, { readOnly: false }), (backup) => upgradeAndCheck(backup, findFaults));
     } catch (error) {
       if (error instanceof OperatorError) throw error;

@@ -1,6 +1,8 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { migrateDatabase } from '../../src/database/migrate';
+import { schemaChanges } from '../../src/database/migrations';
 import { openEngine, withEngine } from '../../src/database/open';
 import { readSettings } from '../../src/settings';
 import { ALWAYS, type TestClient } from '../client';
@@ -69,7 +71,8 @@ describe.each(engines)('on %s', (engine) => {
     const oneLetterChanged = Buffer.from(sound);
     oneLetterChanged.write('E', sound.indexOf('Aluguel de mar'));
     const zeroed = Buffer.from(sound).fill(0, half, half + 16_384);
-    for (const bytes of ['', 'some text', sound.subarray(0, half), sound.subarray(0, -1), zeroed, oneLetterChanged]) {
+    const cutOff = [half, half - (half % 4096), -4096 - (sound.length % 4096), -1].map((end) => sound.subarray(0, end));
+    for (const bytes of ['', 'some text', ...cutOff, zeroed, oneLetterChanged]) {
       writeFileSync(`${backupFile}.damaged`, bytes);
       expect(await destination.ffm('restore', `${backupFile}.damaged`)).toEqual(failure('is not a sound backup'));
     }
@@ -89,6 +92,46 @@ describe.each(engines)('on %s', (engine) => {
     expect(await destination.ffm('restore', backupFile)).toEqual(failure('rollup of 20260300'));
     admin.url = (await destination.serve()).url;
     expect(await admin.refusal('GET', '/me')).toBe('unauthorized');
+
+    const lastResort = await install('sqlite');
+    mkdirSync(lastResort.env.DATA_DIR, { recursive: true });
+    copyFileSync(backupFile, join(lastResort.env.DATA_DIR, 'ffm.sqlite'));
+    admin.url = (await lastResort.serve()).url;
+    await admin.importFiles('sales', salesOn('2026-04-01', 5));
+    expect(await totalOf(admin, '2026-04-01')).toBe('5.00');
+    expect((await admin.get('/transactions', ALWAYS)).debits).toBe('1600.00');
+  });
+
+  test.each(['SIGTERM', 'SIGKILL'] as const)('the database file of a server ended by %s restores', async (signal) => {
+    const { env, server, admin } = await inUse('sqlite');
+    const answers = await answersOf(admin, server);
+    await server.stop(signal);
+    const destination = await install(engine);
+    const restored = await destination.ffm('restore', join(env.DATA_DIR, 'ffm.sqlite'));
+    expect(restored).toEqual({ code: 0, output: expect.stringContaining('no checksum') });
+    expect(await answersOf(admin, await destination.serve())).toEqual(answers);
+  });
+
+  test('the backup that an upgrade makes restores, with its checksum or without', async () => {
+    const { env } = await install(engine);
+    const location = readSettings(env);
+    await migrateDatabase(location, Object.fromEntries(Object.entries(schemaChanges).slice(0, 8)));
+    const user = { id: 'owner', email: 'owner@example.com', display_name: 'Owner', password_hash: '', created_at: 0 };
+    await withEngine(openEngine(location, { readOnly: false }), ({ db }) =>
+      db
+        .insertInto('users')
+        .values({ ...user, locale: 'en' })
+        .execute(),
+    );
+    await migrateDatabase(location);
+    const file = join(env.DATA_DIR, 'backups', readdirSync(join(env.DATA_DIR, 'backups'))[0]);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.bare`, bytes.subarray(0, bytes.lastIndexOf('\nffm-sha256:')));
+    for (const backup of [file, `${file}.bare`]) {
+      const destination = await install(engine);
+      expect(await destination.ffm('restore', backup)).toEqual(success);
+      expect(await destination.ffm('reset-password', user.email)).toEqual(success);
+    }
   });
 });
 
