@@ -23,7 +23,7 @@ export async function startPostgres() {
 
   run('initdb', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--locale=C', '--no-sync');
   const options = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300`;
-  const start = () => void run('pg_ctl', 'start', '--log=log', `--options=${options}`);
+  const start = () => void run('pg_ctl', 'start', '--log=log', '--timeout=240', `--options=${options}`);
   const crash = () => void run('pg_ctl', 'stop', '--mode=immediate');
   start();
   return {

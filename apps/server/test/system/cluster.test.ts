@@ -33,7 +33,7 @@ async function listen(user: TestClient) {
   await once(socket, 'open');
   socket.send(JSON.stringify({ type: 'auth', accessToken: user.token }));
   await eventually(() => expect(heard).toContainEqual(expect.objectContaining({ type: 'ready' })));
-  return { socket, alerts: () => heard.flatMap((message) => message.notification?.type ?? []) };
+  return { socket, heard, alerts: () => heard.flatMap((message) => message.notification?.type ?? []) };
 }
 
 test('an import on one process alerts a socket on the other, and a revocation closes it', async () => {
@@ -83,9 +83,12 @@ test('both processes recover after the database crashes and restarts', async () 
   const during = await admin.send('GET', '/companies').finally(postgres.start);
   expect(during).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
 
-  await eventually(async () => expect(await totalOf(elsewhere(admin))).toBe('5.00'));
-  // A process that needed the database meanwhile has told its sockets to reconnect.
-  const { alerts } = before.socket.readyState === WebSocket.OPEN ? before : await listen(elsewhere(admin));
+  for (const user of [admin, elsewhere(admin)]) await eventually(async () => expect(await totalOf(user)).toBe('5.00'));
+  // A socket is told to read everything again, or to reconnect if its process needed the database meanwhile.
+  const isKept = () => before.socket.readyState === WebSocket.OPEN;
+  const isRefreshed = () => before.heard.some(({ type, companyIds }) => type === 'changed' && companyIds.length === 0);
+  await eventually(() => expect(isRefreshed() || !isKept()).toBe(true));
+  const { alerts } = isKept() ? before : await listen(elsewhere(admin));
   await admin.importFiles('sales', salesOn('2026-12-02', 7));
   expect(await totalOf(elsewhere(admin))).toBe('12.00');
   await eventually(() => expect(alerts()).toEqual(['import_finished']));
