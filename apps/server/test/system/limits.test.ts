@@ -123,7 +123,7 @@ const uploads: [limit: string, kind: string, tries: [make: () => TestFile | Test
   ['256 columns', 'sales', [
     [() => csvOf(salesRows(1, { columns: 257, filler: 'x' })), 'file_too_wide'],
     [() => csvOf(salesRows(8000, { columns: 5000, filler: 'x' })), 'file_too_wide'],
-    [() => text(`date;cnpj;total\n"${`x${';'.repeat(65_000)}x\n`.repeat(1500)}"`), 'file_too_wide'],
+    [() => text(`date;cnpj;total;payment_method\n"${`x${';'.repeat(65_000)}x\n`.repeat(1500)}"`), 'file_too_wide'],
     [() => sheetOf(salesRows(1, { columns: 257, filler: 'x' })), 'file_too_wide'],
     [() => workbookOf('<row r="50000"><c r="XFD50000"><v>1</v></c></row>'), 'file_too_wide'],
   ]],
