@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import { addDays } from '@ffm/models';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { cancelOrders, eventually, Listener } from '../alerts';
-import { ALWAYS, createNetwork, type TestClient, type TestFile } from '../client';
+import { ALWAYS, CNPJS, createNetwork, type TestClient, type TestFile } from '../client';
 import { invoiceFile } from '../invoices';
 import { builtCommand, runFfm } from '../process';
 import { fedSale } from '../sales';
@@ -123,9 +123,11 @@ const uploads: [limit: string, kind: string, tries: [make: () => TestFile | Test
   ['256 columns', 'sales', [
     [() => csvOf(salesRows(1, { columns: 257, filler: 'x' })), 'file_too_wide'],
     [() => csvOf(salesRows(8000, { columns: 5000, filler: 'x' })), 'file_too_wide'],
-    [() => text(`date;cnpj;total;payment_method\n"${`x${';'.repeat(65_000)}x\n`.repeat(1500)}"`), 'file_too_wide'],
     [() => sheetOf(salesRows(1, { columns: 257, filler: 'x' })), 'file_too_wide'],
     [() => workbookOf('<row r="50000"><c r="XFD50000"><v>1</v></c></row>'), 'file_too_wide'],
+  ]],
+  ['a quotation mark that swallows the file', 'sales', [
+    [() => text(`date;cnpj;total;payment_method\n2026-03-10;${CNPJS.a};1.00;pix\n"${`x${';'.repeat(65_000)}\n`.repeat(1500)}"`), 1],
   ]],
   ['the length of a line and a cell', 'sales', [
     [() => csvOf(salesRows(1, { columns: 6, filler: 'x'.repeat(65_000) })), 1],
