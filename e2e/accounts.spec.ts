@@ -180,3 +180,14 @@ test('the link that `ffm reset-password` prints sets a new password', async ({ p
   await typeCredentials(page, owner.email, 'another long phrase');
   await expect(page.getByTestId('dashboard-total')).toBeVisible();
 });
+
+// Left to itself, zod compiles a schema on its third use. The `page` fixture fails on what the policy refuses.
+test('refusal after refusal breaks no rule of the Content-Security-Policy', async ({ page, owner }) => {
+  await page.goto('/');
+  for (const attempt of [1, 2, 3, 4]) {
+    const answer = page.waitForResponse('**/api/auth/login');
+    await typeCredentials(page, owner.email, `wrong password ${attempt}`);
+    await answer;
+    await expect(shown(page, 'Wrong email or password')).toBeVisible();
+  }
+});
