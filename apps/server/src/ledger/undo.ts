@@ -29,9 +29,17 @@ async function planUndo(
   return { removed: entries.filter(({ id }) => !heirs.has(id)), heirs: [...heirs.values()] };
 }
 
-export async function countUndoEffect(db: Db, scope: CompanyScope, batchId: string): Promise<UndoEffect> {
-  const { removed, heirs } = await planUndo(db, scope, batchId);
-  return { removed: removed.length, kept: heirs.length };
+/** Counts in the database, from the claims' side: a batch has thousands of entries, and seldom any claim on them. */
+export async function countUndoEffect(db: Db, { networkId }: CompanyScope, batchId: string): Promise<UndoEffect> {
+  const ofBatch = db.selectFrom('ledger_entries').where('network_id', '=', networkId).where('batch_id', '=', batchId);
+  const claimed = db
+    .selectFrom('ledger_claims')
+    .select('entry_id')
+    .where('batch_id', 'in', db.selectFrom('import_batches').select('id').where('network_id', '=', networkId));
+  const count = db.fn.countAll<number>().as('entries');
+  const all = await ofBatch.select(count).executeTakeFirstOrThrow();
+  const kept = await ofBatch.select(count).where('id', 'in', claimed).executeTakeFirstOrThrow();
+  return { removed: all.entries - kept.entries, kept: kept.entries };
 }
 
 export async function undoLedgerBatch(writing: Writing, scope: CompanyScope, batchId: string): Promise<void> {
