@@ -93,24 +93,26 @@ test.describe('on a small phone', () => {
     await expect(sheet.getByText('CHAVE DE ACESSO')).toBeVisible();
 
     const seen = new Set<string>();
-    let text = '';
-    while (!text.includes('FIM DAS OBSERVAÇÕES')) {
+    let reached = 0;
+    // Stray rows come and go below those drawn, so the scroll never passes an item that has not been seen.
+    async function readOn() {
       expect(await overflowing(page)).toEqual([]);
       expect(await sheet.getByTestId('danfe-item').count()).toBeLessThan(100);
-      text = await sheet.evaluate(async (list: HTMLElement) => {
-        const drawn = list.innerText;
-        // Moves on only when the list has drawn down to the foot of the window.
-        const lowest = Math.max(
-          ...[...list.querySelectorAll('[dir]')].map((text) => text.getBoundingClientRect().bottom),
-        );
-        list.scrollTop += Math.max(Math.min(lowest, innerHeight) - 500, 0);
-        await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-        return drawn;
-      });
-      for (const name of text.match(/Produto \d+|Nº \d+ · VENC/g) ?? []) seen.add(name);
+      for (const name of (await sheet.innerText()).match(/Produto \d+|Nº \d+ · VENC/g) ?? []) seen.add(name);
+      while (seen.has(`Produto ${reached + 1}`)) reached++;
+      await sheet.getByText(/^Produto \d+/).evaluateAll((names, last) => {
+        const byNumber = new Map(names.map((name) => [Number(name.textContent.split(' ')[1]), name]));
+        byNumber.get(Math.max(...[...byNumber.keys()].filter((number) => number <= last)))?.scrollIntoView();
+      }, reached);
+      return reached;
     }
+    await expect.poll(readOn, { intervals: [30], timeout: 200_000 }).toBe(990);
     expect(seen.size).toBe(990 + 120);
-    expect(text).toContain(AT_THE_LIMITS.notes);
+    await expect(async () => {
+      await sheet.evaluate((list) => list.scrollTo(0, list.scrollHeight));
+      expect(await sheet.innerText()).toContain(AT_THE_LIMITS.notes);
+    }).toPass();
+    expect(await overflowing(page)).toEqual([]);
   });
 });
 
